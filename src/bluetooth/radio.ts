@@ -1,0 +1,41 @@
+import type { Transport } from '../obd/transport';
+
+export type RadioState =
+  | 'ready'
+  | 'off'
+  /** The permission has not been asked for yet. */
+  | 'unasked'
+  | 'denied'
+  /** Android 11 and below find Bluetooth devices only with location services on. */
+  | 'location_off'
+  | 'unsupported';
+
+export interface NearbyDevice {
+  id: string;
+  name: string | null;
+  /** Null where the platform does not tell. */
+  rssiDbm: number | null;
+  /** It advertises a known adapter service or name. */
+  looksLikeAdapter: boolean;
+}
+
+export interface SearchListener {
+  onDevice(device: NearbyDevice): void;
+  /** The search ended by itself: it failed, or the browser's chooser closed. */
+  onEnd(): void;
+}
+
+/** Bluetooth as the app sees it. `platformRadio.ts` and its web twin provide one. */
+export interface Radio {
+  /** Browsers list devices in a chooser of their own, which only a tap may open. */
+  readonly usesChooser: boolean;
+  /** Reports the state soon, and on every change. Never prompts. Returns the way to stop. */
+  watchState(listener: (state: RadioState) => void): () => void;
+  requestPermission(): Promise<void>;
+  /** Opens the system settings that mend `state`. Null where an app cannot open them. */
+  readonly openSettings: ((state: RadioState) => Promise<void>) | null;
+  /** Returns the way to stop. With a chooser, `showAll` lifts its adapter filter. */
+  search(listener: SearchListener, options: { showAll: boolean }): () => void;
+  /** A link to a device from this search or an earlier one. It is not yet connected. */
+  transportFor(deviceId: string): Transport;
+}
