@@ -102,7 +102,8 @@ function svg(icon: Icon): string {
 }
 
 function findChromium(): string {
-  const found = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const found = searchPath
     .split(path.delimiter)
     .flatMap((folder) =>
       ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
