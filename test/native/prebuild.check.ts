@@ -1,0 +1,171 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { after, before, describe, it } from 'node:test';
+
+import { AndroidConfig, XML } from 'expo/config-plugins';
+
+import { type Attributes, mergedPermissions, type Permissions } from './androidPermissions';
+import { CHECKOUT, copyProject, runExpo } from './projectCopy';
+
+const project = copyProject();
+const androidApp = path.join(project, 'android/app');
+const resources = path.join(androidApp, 'src/main/res');
+const iosApp = path.join(project, 'ios/VehicleOdometerChecker');
+
+const read = (...parts: string[]) => readFileSync(path.join(...parts), 'utf8');
+
+before(() => {
+  runExpo('cli', project, ['prebuild', '--no-install']);
+  // Developers also run it over existing projects, and the plugins must not add things twice.
+  runExpo('cli', project, ['prebuild', '--no-install', '--no-clean']);
+});
+after(() => rmSync(project, { recursive: true }));
+
+describe('Android permissions', () => {
+  let release: Permissions;
+  before(async () => {
+    release = await mergedPermissions(androidApp, 'release');
+  });
+
+  it('are only those of Bluetooth in a release build', () => {
+    assert.deepEqual([...release.keys()].sort(), [
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'BLUETOOTH',
+      'BLUETOOTH_ADMIN',
+      'BLUETOOTH_CONNECT',
+      'BLUETOOTH_SCAN',
+    ]);
+  });
+
+  it('include the internet in a debug build', async () => {
+    assert.ok((await mergedPermissions(androidApp, 'debug')).has('INTERNET'));
+  });
+
+  for (const name of [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'BLUETOOTH',
+    'BLUETOOTH_ADMIN',
+  ]) {
+    it(`limit ${name} to Android 11 and below`, () => {
+      assert.equal(release.get(name)?.['android:maxSdkVersion'], '30');
+    });
+  }
+
+  it('declare that scanning is never for location', () => {
+    assert.equal(
+      release.get('BLUETOOTH_SCAN')?.['android:usesPermissionFlags'],
+      'neverForLocation',
+    );
+  });
+});
+
+describe('Android backups', () => {
+  type Rules = Record<string, { $: Attributes }[]>;
+
+  async function applicationAttributes(): Promise<Attributes> {
+    const { readAndroidManifestAsync, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+    const file = path.join(androidApp, 'src/main/AndroidManifest.xml');
+    return getMainApplicationOrThrow(await readAndroidManifestAsync(file)).$;
+  }
+
+  async function rulesNamedBy<T>(attribute: string): Promise<T> {
+    const reference = String((await applicationAttributes())[attribute]);
+    return (await XML.parseXMLAsync(read(resources, `${reference.slice(1)}.xml`))) as T;
+  }
+
+  function assertExcludesEverything(rules: Rules | undefined): void {
+    assert.deepEqual(Object.keys(rules ?? {}), ['exclude']);
+    for (const domain of ['root', 'file', 'database', 'sharedpref', 'external']) {
+      assert.ok(
+        rules?.exclude?.some(({ $ }) => $.domain === domain && $.path === '.'),
+        `${domain} is not excluded`,
+      );
+    }
+  }
+
+  it('are switched off', async () => {
+    assert.equal((await applicationAttributes())['android:allowBackup'], 'false');
+  });
+
+  for (const route of ['cloud-backup', 'device-transfer']) {
+    it(`give nothing to a ${route} on Android 12 and later`, async () => {
+      const file = await rulesNamedBy<Record<string, Record<string, Rules[]>>>(
+        'android:dataExtractionRules',
+      );
+      assertExcludesEverything(file['data-extraction-rules']?.[route]?.[0]);
+    });
+  }
+
+  it('hold nothing on Android 11 and below', async () => {
+    const file = await rulesNamedBy<Record<string, Rules>>('android:fullBackupContent');
+    assertExcludesEverything(file['full-backup-content']);
+  });
+});
+
+describe('iOS', () => {
+  const plistKeys = (file: string) =>
+    [...read(iosApp, file).matchAll(/<key>(.*?)<\/key>/g)].map(([, key]) => String(key));
+
+  it('excludes the database folder from backups, once, before the app starts', () => {
+    const source = read(iosApp, 'AppDelegate.swift');
+    assert.match(
+      source,
+      /didFinishLaunching.*\.documentDirectory.*"SQLite".*isExcludedFromBackup = true.*setResourceValues.*return super\.application/s,
+    );
+    assert.equal(source.match(/isExcludedFromBackup/g)?.length, 1);
+  });
+
+  it('excludes the folder that expo-sqlite really uses', () => {
+    assert.match(
+      read(CHECKOUT, 'node_modules/expo-sqlite/ios/SQLiteModule.swift'),
+      /documentDirectory\?\.appendingPathComponent\("SQLite"\)/,
+    );
+  });
+
+  it('explains Bluetooth, and the local network only for development builds', () => {
+    assert.deepEqual(
+      plistKeys('Info.plist').filter((key) => key.endsWith('UsageDescription')),
+      ['NSBluetoothAlwaysUsageDescription', 'NSLocalNetworkUsageDescription'],
+    );
+    // The dev launcher's build phase removes that text from a release only if it is its own.
+    assert.match(read(iosApp, 'Info.plist'), /<string>Expo Dev Launcher uses the local network/);
+    assert.match(
+      read(`${iosApp}.xcodeproj`, 'project.pbxproj'),
+      /Delete :NSLocalNetworkUsageDescription/,
+    );
+  });
+
+  it('has no background mode, file sharing or iCloud entitlement', () => {
+    assert.ok(!plistKeys('Info.plist').includes('UIBackgroundModes'));
+    assert.ok(!plistKeys('Info.plist').includes('UIFileSharingEnabled'));
+    assert.deepEqual(plistKeys('VehicleOdometerChecker.entitlements'), []);
+  });
+});
+
+describe('Native texts and pictures', () => {
+  for (const { language, name, purpose } of [
+    { language: 'en', name: 'Odometer Checker', purpose: 'mileage' },
+    { language: 'tr', name: 'Kilometre Kontrol', purpose: 'arıza kodlarını' },
+  ]) {
+    it(`name the app and explain Bluetooth in ${language}`, () => {
+      const android = read(resources, `values-b+${language}/strings.xml`);
+      const ios = read(iosApp, `Supporting/${language}.lproj/InfoPlist.strings`);
+      assert.ok(android.includes(`<string name="app_name">${name}</string>`));
+      assert.ok(ios.includes(`"CFBundleDisplayName" = "${name}";`));
+      assert.match(ios, new RegExp(`"NSBluetoothAlwaysUsageDescription" = ".*${purpose}`));
+    });
+  }
+
+  it('include a themed Android icon, the iOS icon and the splash screen', () => {
+    assert.match(read(resources, 'mipmap-anydpi-v26/ic_launcher.xml'), /<monochrome /);
+    for (const picture of [
+      'AppIcon.appiconset/App-Icon-1024x1024@1x.png',
+      'SplashScreenLogo.imageset/image@3x.png',
+    ]) {
+      assert.ok(existsSync(path.join(iosApp, 'Images.xcassets', picture)), picture);
+    }
+  });
+});
