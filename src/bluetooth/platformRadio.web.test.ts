@@ -1,0 +1,141 @@
+import type { NearbyDevice, Radio, RadioState } from './radio';
+import { FakePeripheral } from './testing/fakePeripheral';
+import { FakeWebBluetooth } from './testing/fakeWebBluetooth';
+import { KNOWN_LAYOUTS, type Layout, OTHER_LAYOUTS } from './testing/layouts';
+import {
+  describeTransport,
+  echo,
+  type Pair,
+  recordingListener,
+  settle,
+} from './testing/transportContract';
+
+async function loadPage(bluetooth: FakeWebBluetooth | null, permission?: { state: string }) {
+  const query = async () => permission ?? Promise.reject(new TypeError('Unknown permission.'));
+  const navigator = { permissions: { query } };
+  bluetooth?.install(navigator);
+  Object.defineProperty(globalThis, 'navigator', { value: navigator, configurable: true });
+  Object.defineProperty(globalThis, 'window', { value: new EventTarget(), configurable: true });
+
+  jest.resetModules();
+  const { radio } = jest.requireActual<{ radio: Radio }>('./platformRadio.web');
+  const states: RadioState[] = [];
+  radio.watchState((state) => states.push(state));
+  await settle();
+  return { radio, states };
+}
+
+async function setup(layout: Layout = KNOWN_LAYOUTS.vgate) {
+  const peripheral = new FakePeripheral('adapter', layout, echo());
+  const bluetooth = new FakeWebBluetooth([peripheral]);
+  return { peripheral, bluetooth, ...(await loadPage(bluetooth)) };
+}
+
+async function choose(radio: Radio, showAll = false) {
+  const found: NearbyDevice[] = [];
+  const onEnd = jest.fn();
+  radio.search({ onDevice: (device) => found.push(device), onEnd }, { showAll });
+  await settle();
+  expect(onEnd).toHaveBeenCalledTimes(1);
+  return found;
+}
+
+const pair: Pair = async (peripheral) => {
+  const { radio } = await loadPage(new FakeWebBluetooth([peripheral]));
+  await choose(radio, true);
+  return () => radio.transportFor(peripheral.id);
+};
+
+describe('the state', () => {
+  it('is unsupported without Web Bluetooth', async () => {
+    expect((await loadPage(null)).states).toEqual(['unsupported']);
+  });
+
+  it('follows the availability of Bluetooth', async () => {
+    const { bluetooth, states } = await setup();
+    bluetooth.setAvailable(false);
+    await settle();
+    expect(states).toEqual(['ready', 'off']);
+  });
+
+  it('is denied while the Permissions API says so', async () => {
+    const permission = { state: 'denied' };
+    const { states } = await loadPage(new FakeWebBluetooth([]), permission);
+    permission.state = 'prompt';
+    window.dispatchEvent(new Event('focus'));
+    await settle();
+    expect(states).toEqual(['denied', 'ready']);
+  });
+
+  it.each([
+    ['SecurityError', 'Disallowed by permissions policy.'],
+    ['NotAllowedError', 'Not allowed.'],
+    ['NotFoundError', 'User denied the browser permission to scan for Bluetooth devices.'],
+    ['NotFoundError', 'Web Bluetooth API globally disabled.'],
+  ])('is denied after %s "%s", until the user tries again', async (name, message) => {
+    const { bluetooth, radio, states } = await setup();
+    bluetooth.chooserError = new DOMException(message, name);
+    await choose(radio);
+    await radio.requestPermission();
+    expect(states).toEqual(['ready', 'denied', 'ready']);
+  });
+
+  it.each([
+    ['NotFoundError', 'User cancelled the requestDevice() chooser.'],
+    ['SecurityError', 'Must be handling a user gesture to show a permission request.'],
+  ])('stays ready after %s "%s"', async (name, message) => {
+    const { bluetooth, radio, states } = await setup();
+    bluetooth.chooserError = new DOMException(message, name);
+    expect(await choose(radio)).toEqual([]);
+    expect(states).toEqual(['ready']);
+  });
+});
+
+describe('the chooser', () => {
+  it.each(Object.entries(KNOWN_LAYOUTS))('offers %s', async (_, layout) => {
+    const { radio } = await setup(layout);
+    expect(await choose(radio)).toEqual([
+      { id: 'adapter', name: layout.name, rssiDbm: null, looksLikeAdapter: true },
+    ]);
+  });
+
+  it('offers other devices only when asked for all', async () => {
+    const { radio } = await setup(OTHER_LAYOUTS.heartRateStrap);
+    expect(await choose(radio)).toEqual([]);
+    expect(await choose(radio, true)).toMatchObject([{ name: 'Pulse', looksLikeAdapter: false }]);
+  });
+
+  it('opens within the tap, and is ignored once the search is stopped', async () => {
+    const { bluetooth, radio } = await setup();
+    const requestDevice = jest.spyOn(bluetooth, 'requestDevice');
+    const listener = { onDevice: jest.fn(), onEnd: jest.fn() };
+    const stop = radio.search(listener, { showAll: false });
+    expect(requestDevice).toHaveBeenCalled();
+    stop();
+    await settle();
+    expect(listener.onDevice).not.toHaveBeenCalled();
+    expect(listener.onEnd).not.toHaveBeenCalled();
+  });
+});
+
+describe('a device from an earlier visit', () => {
+  it('connects without the chooser', async () => {
+    const { peripheral, bluetooth, radio } = await setup();
+    await choose(radio);
+    const reloaded = await loadPage(bluetooth);
+    await reloaded.radio.transportFor('adapter').connect(recordingListener());
+    expect(peripheral.connected).toBe(true);
+  });
+
+  it('fails with a LinkError where the browser forgets devices', async () => {
+    const { bluetooth, radio } = await setup();
+    await choose(radio);
+    bluetooth.getDevices = undefined;
+    const reloaded = await loadPage(bluetooth);
+    await expect(
+      reloaded.radio.transportFor('adapter').connect(recordingListener()),
+    ).rejects.toMatchObject({ name: 'LinkError' });
+  });
+});
+
+describeTransport(pair);
