@@ -1,0 +1,17 @@
+import { listCodes, type CodeMeaning } from './codeTable';
+import { FAILURES } from './failures';
+import { PARTS } from './parts';
+import { describePlace } from './places';
+import type { Language } from './wording';
+
+let meanings: Map<string, CodeMeaning> | undefined;
+
+/** What a generic trouble code such as P0133 means, or null for a code that we don't know. */
+export function describeCode(code: string, language: Language): string | null {
+  meanings ??= new Map(listCodes().map((meaning) => [meaning.code, meaning]));
+  const meaning = meanings.get(code);
+  if (!meaning) return null;
+
+  const part = [PARTS[meaning.part][language], ...describePlace(meaning.place, language)];
+  return `${part.join(' ')}: ${FAILURES[meaning.failure][language]}`;
+}

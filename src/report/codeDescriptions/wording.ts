@@ -1,0 +1,3 @@
+export type Language = 'tr' | 'en';
+
+export type Wording = Readonly<Record<Language, string>>;
