@@ -62,7 +62,7 @@ export const PARTS = {
     tr: 'Manifold (MAP) veya atmosfer basınç sensörü',
   },
   manifoldTuningSensor: {
-    en: 'Variable intake valve position sensor',
+    en: 'Variable intake manifold valve position sensor',
     tr: 'Değişken emme manifoldu valfi konum sensörü',
   },
   manifoldTuningValve: {
@@ -151,7 +151,7 @@ export const PARTS = {
   crankshaftSensor: { en: 'Crankshaft sensor', tr: 'Krank sensörü' },
   cylinderPressureSensor: { en: 'Cylinder pressure sensor', tr: 'Silindir basınç sensörü' },
   engine: { en: 'Engine', tr: 'Motor' },
-  engineTiming: { en: 'Engine timing', tr: 'Motor zamanlaması (sente)' },
+  engineTiming: { en: 'Engine timing', tr: 'Motor zamanlaması' },
   exhaustValveSolenoid: { en: 'Exhaust valve solenoid', tr: 'Egzoz supabı kontrol solenoidi' },
   glowPlug: { en: 'Glow plug', tr: 'Kızdırma bujisi' },
   glowPlugFeedback: { en: 'Glow plug feedback', tr: 'Kızdırma bujisi geri bildirimi' },
