@@ -5,7 +5,7 @@ import { findSerialChannel } from './serialChannel';
 /** Neither iOS nor a browser gives up by itself on a device that is out of range. */
 export const CONNECT_TIMEOUT_MS = 8_000;
 /** Long, because an operation may wait for the user to accept the system's pairing request. */
-export const OPERATION_TIMEOUT_MS = 30_000;
+const OPERATION_TIMEOUT_MS = 30_000;
 /** What fits Bluetooth LE's smallest packet size, which many adapters never leave. */
 const MAX_WRITE_BYTES = 20;
 

@@ -2,6 +2,7 @@ import type { NearbyDevice, Radio, RadioState } from './radio';
 import { FakePeripheral } from './testing/fakePeripheral';
 import { FakePhone, type System } from './testing/fakePhone';
 import { KNOWN_LAYOUTS, OTHER_LAYOUTS } from './testing/layouts';
+import { describeScan } from './testing/scanContract';
 import {
   describeTransport,
   echo,
@@ -184,3 +185,4 @@ it('finds the serial pair of an unknown service, past the standard ones', async 
 });
 
 describeTransport(pair);
+describeScan(pair);

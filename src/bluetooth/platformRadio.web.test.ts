@@ -1,7 +1,10 @@
+import { LinkError } from '../obd/transport';
 import type { NearbyDevice, Radio, RadioState } from './radio';
 import { FakePeripheral } from './testing/fakePeripheral';
 import { FakeWebBluetooth } from './testing/fakeWebBluetooth';
 import { KNOWN_LAYOUTS, type Layout, OTHER_LAYOUTS } from './testing/layouts';
+import { relaunch } from './testing/relaunch';
+import { describeScan } from './testing/scanContract';
 import {
   describeTransport,
   echo,
@@ -17,7 +20,7 @@ async function loadPage(bluetooth: FakeWebBluetooth | null, permission?: { state
   Object.defineProperty(globalThis, 'navigator', { value: navigator, configurable: true });
   Object.defineProperty(globalThis, 'window', { value: new EventTarget(), configurable: true });
 
-  jest.resetModules();
+  relaunch();
   const { radio } = jest.requireActual<{ radio: Radio }>('./platformRadio.web');
   const states: RadioState[] = [];
   radio.watchState((state) => states.push(state));
@@ -134,8 +137,9 @@ describe('a device from an earlier visit', () => {
     const reloaded = await loadPage(bluetooth);
     await expect(
       reloaded.radio.transportFor('adapter').connect(recordingListener()),
-    ).rejects.toMatchObject({ name: 'LinkError' });
+    ).rejects.toBeInstanceOf(LinkError);
   });
 });
 
 describeTransport(pair);
+describeScan(pair);

@@ -31,10 +31,14 @@ export interface Radio {
   readonly usesChooser: boolean;
   /** Reports the state soon, and on every change. Never prompts. Returns the way to stop. */
   watchState(listener: (state: RadioState) => void): () => void;
+  /** Resolves once the user has answered. In a browser it only clears an earlier refusal. */
   requestPermission(): Promise<void>;
   /** Opens the system settings that mend `state`. Null where an app cannot open them. */
   readonly openSettings: ((state: RadioState) => Promise<void>) | null;
-  /** Returns the way to stop. With a chooser, `showAll` lifts its adapter filter. */
+  /**
+   * Call it only when `ready`. A device is reported again as its signal changes. With a chooser,
+   * `showAll` lifts its adapter filter. Returns the way to stop.
+   */
   search(listener: SearchListener, options: { showAll: boolean }): () => void;
   /** A link to a device from this search or an earlier one. It is not yet connected. */
   transportFor(deviceId: string): Transport;

@@ -1,5 +1,6 @@
 import { FakeBleManager } from './fakeBlePlx';
 import type { FakePeripheral } from './fakePeripheral';
+import { relaunch } from './relaunch';
 
 export type System = { os: 'android'; apiLevel: number } | { os: 'ios' };
 
@@ -26,9 +27,9 @@ export class FakePhone {
     this.focusListeners.forEach((listener) => listener());
   }
 
-  /** Resets the module registry, so that the next `require` is a new launch on this phone. */
+  /** Makes the next `require` a new launch on this phone. */
   mockModules(): void {
-    jest.resetModules();
+    relaunch();
     jest.doMock('react-native', () => this.reactNative());
     jest.doMock('react-native-ble-plx', () => this.blePlx());
     jest.doMock('expo-file-system', () => this.fileSystem());

@@ -1,13 +1,10 @@
+import { LinkError, type Transport, type TransportListener } from '../../obd/transport';
 import { CONNECT_TIMEOUT_MS } from '../gattSession';
-import type { Transport, TransportListener } from '../../obd/transport';
 import { FakePeripheral } from './fakePeripheral';
 import { KNOWN_LAYOUTS, type Layout, OTHER_LAYOUTS } from './layouts';
 
 /** Installs a twin's fake library, finds the device, and returns the radio's `transportFor`. */
 export type Pair = (peripheral: FakePeripheral) => Promise<() => Transport>;
-
-// By name, since each test loads the radio and its error class anew.
-const LINK_ERROR = { name: 'LinkError' };
 
 export const settle = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -72,7 +69,7 @@ export function describeTransport(pair: Pair): void {
 
     it('refuses a device with no serial service, and lets go of it', async () => {
       const { peripheral, transport, listener } = await setup(OTHER_LAYOUTS.heartRateStrap);
-      await expect(transport.connect(listener)).rejects.toMatchObject(LINK_ERROR);
+      await expect(transport.connect(listener)).rejects.toBeInstanceOf(LinkError);
       expect(peripheral.connected).toBe(false);
       expect(listener.onClose).not.toHaveBeenCalled();
     });
@@ -82,7 +79,7 @@ export function describeTransport(pair: Pair): void {
       await transport.connect(listener);
       peripheral.leaveRange();
       await settle();
-      await expect(transport.write('ATI\r')).rejects.toMatchObject(LINK_ERROR);
+      await expect(transport.write('ATI\r')).rejects.toBeInstanceOf(LinkError);
 
       peripheral.enterRange();
       await transport.connect(listener);
@@ -95,7 +92,7 @@ export function describeTransport(pair: Pair): void {
       const wire = { ...echo(), write: () => Promise.reject(new Error('GATT error')) };
       const { peripheral, transport, listener } = await setup(KNOWN_LAYOUTS.vgate, wire);
       await transport.connect(listener);
-      await expect(transport.write('ATI\r')).rejects.toMatchObject(LINK_ERROR);
+      await expect(transport.write('ATI\r')).rejects.toBeInstanceOf(LinkError);
       expect(peripheral.connected).toBe(false);
       expect(listener.onClose).toHaveBeenCalledTimes(1);
     });
@@ -107,7 +104,7 @@ export function describeTransport(pair: Pair): void {
       await settle();
       expect(peripheral.connected).toBe(false);
       expect(listener.onClose).not.toHaveBeenCalled();
-      await expect(transport.write('ATI\r')).rejects.toMatchObject(LINK_ERROR);
+      await expect(transport.write('ATI\r')).rejects.toBeInstanceOf(LinkError);
     });
 
     it('gives up on an adapter that is out of range, and can try again', async () => {
@@ -115,7 +112,7 @@ export function describeTransport(pair: Pair): void {
       peripheral.leaveRange();
       const failure = transport.connect(listener).catch((error: unknown) => error);
       await jest.advanceTimersByTimeAsync(CONNECT_TIMEOUT_MS);
-      expect(await failure).toMatchObject(LINK_ERROR);
+      expect(await failure).toBeInstanceOf(LinkError);
 
       peripheral.enterRange();
       await transport.connect(listener);
@@ -132,7 +129,7 @@ export function describeTransport(pair: Pair): void {
       const failure = transport.connect(listener).catch((error: unknown) => error);
       await settle();
       await transport.disconnect();
-      expect(await failure).toMatchObject(LINK_ERROR);
+      expect(await failure).toBeInstanceOf(LinkError);
 
       peripheral.enterRange();
       await settle();
