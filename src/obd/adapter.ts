@@ -1,0 +1,219 @@
+import { parseReply, type Reply } from './answers';
+import { systemClock, type Clock } from './clock';
+import { Link, type Exchange } from './link';
+import { readReplyText, type ReplyText } from './replyText';
+import { assertAllowed, type Permit } from './safety';
+import {
+  AFTER_RESET,
+  protocolCommand,
+  SETTING_NAMES,
+  substitutesFor,
+  wantedSettings,
+  type SettingName,
+  type Settings,
+} from './settings';
+import { busOf, PROTOCOL, protocolFor, type Target } from './target';
+import type { Transport } from './transport';
+
+export const WATCHDOG_MS = 20_000;
+export const CONNECT_TIMEOUT_MS = 12_000;
+const COMMAND_TIMEOUT_MS = 3_000;
+const COMMAND_ATTEMPTS = 4;
+const SETTLE_MS = 300;
+
+/** Without these a request would go to the wrong module, or its answer could not be heard. */
+const ESSENTIAL: SettingName[] = ['protocol', 'priority', 'header', 'filter', 'extendedAddress'];
+
+/** The link is up, but what is on it does not answer as an ELM327. */
+export class AdapterFault extends Error {
+  override name = 'AdapterFault';
+}
+
+class Restarted extends Error {}
+
+export interface Transmission {
+  target: Target;
+  request: string;
+  permit: Permit;
+  carProtocol: number;
+  timerMs: number;
+  /** Ends the adapter's wait after this many replies. */
+  replyCount?: number;
+}
+
+export type Outcome =
+  | { kind: 'reply'; reply: Reply; elapsedMs: number }
+  /** The adapter restarted or fell out of step; it is set up again before the next request. */
+  | { kind: 'upset' }
+  /** The watchdog ran out, or the reply passed the size limit. */
+  | { kind: 'endless' }
+  /** The adapter lacks a command that this address needs. */
+  | { kind: 'unreachable' };
+
+/** An ELM327 on a link. It remembers the adapter's settings and sends only those that change. */
+export class Adapter {
+  readonly link: Link;
+  readonly clock: Clock;
+  firmware: string | null = null;
+  /** Commands, without their arguments, that this adapter answered with a question mark. */
+  readonly missingCommands = new Set<string>();
+
+  /** Null while the adapter must be reset before use. */
+  private settings: Settings | null = null;
+  private echoIsOff = false;
+
+  constructor(transport: Transport, { clock = systemClock }: { clock?: Clock } = {}) {
+    this.clock = clock;
+    this.link = new Link(transport, clock);
+  }
+
+  /** Connects, and makes sure that an adapter is listening. */
+  async open(timeoutMs = CONNECT_TIMEOUT_MS): Promise<void> {
+    this.forgetSettings();
+    await this.link.connect(timeoutMs);
+    try {
+      this.firmware = (await this.query('ATI', (text) => text.length > 2)) ?? this.firmware;
+    } catch (error) {
+      await this.link.disconnect();
+      throw error;
+    }
+  }
+
+  close(): Promise<void> {
+    return this.link.disconnect();
+  }
+
+  /** An adapter without ATTP has saved the protocols that we set. Other apps expect a search. */
+  async restoreSearch(): Promise<void> {
+    if (!this.missingCommands.has('ATTP')) return;
+    this.forgetSettings();
+    await this.query(protocolCommand(PROTOCOL.search), () => true);
+  }
+
+  forgetSettings(): void {
+    this.settings = null;
+  }
+
+  /** The only way from the app to the car. */
+  async transmit(transmission: Transmission): Promise<Outcome> {
+    const { target, request, permit, carProtocol, timerMs, replyCount } = transmission;
+    assertAllowed(target, request, permit);
+    try {
+      if (!(await this.prepare(target, carProtocol, timerMs))) return { kind: 'unreachable' };
+    } catch (error) {
+      if (!(error instanceof Restarted)) throw error;
+      return this.lostStep('upset');
+    }
+
+    const command = request + (replyCount?.toString(16).toUpperCase() ?? '');
+    const exchange = await this.link.exchange(command, WATCHDOG_MS);
+    if (exchange.end) return this.lostStep('endless');
+    const bus = busOf(protocolFor(target, carProtocol));
+    const reply = parseReply(exchange.reply, command, target, bus);
+    const { answers, fragments, malformed, strays, error } = reply;
+    const isEmpty = !error && [answers, fragments, malformed, strays].every((all) => !all.length);
+    const lostProtocol =
+      carProtocol !== PROTOCOL.search &&
+      answers.length === 0 &&
+      exchange.reply.includes('SEARCHING');
+    const restarted = lostProtocol || this.showsRestart(reply);
+    if (restarted || isEmpty || error?.kind === 'stopped') return this.lostStep('upset');
+    return { kind: 'reply', reply, elapsedMs: exchange.ms };
+  }
+
+  /** The protocol that a search settled on, or null. */
+  async readProtocol(): Promise<number | null> {
+    const text = await this.query('ATDPN', (line) => /^A?[0-9A-C]$/.test(line));
+    const protocol = Number(/^A?([1-9])$/.exec(text ?? '')?.[1]);
+    if (!protocol) return null;
+    if (this.settings) this.settings.protocol = protocolCommand(protocol);
+    return protocol;
+  }
+
+  /** A restart may go unannounced, but it turns the echo back on. */
+  private showsRestart({ error, echoed }: Pick<ReplyText, 'error' | 'echoed'>): boolean {
+    return error?.kind === 'restarted' || (echoed && this.echoIsOff);
+  }
+
+  private async lostStep(kind: 'upset' | 'endless'): Promise<Outcome> {
+    this.forgetSettings();
+    await this.link.settle(SETTLE_MS);
+    return { kind };
+  }
+
+  private async prepare(target: Target, carProtocol: number, timerMs: number): Promise<boolean> {
+    const current = this.settings ?? (await this.reset());
+    const wanted = wantedSettings(target, carProtocol, timerMs, current);
+    for (const name of SETTING_NAMES) {
+      const command = wanted[name];
+      if (command === undefined || command === current[name]) continue;
+      if ((await this.setOrSubstitute(command)) || !ESSENTIAL.includes(name)) {
+        current[name] = command;
+      } else if (command === AFTER_RESET[name]) {
+        this.forgetSettings();
+        return this.prepare(target, carProtocol, timerMs);
+      } else return false;
+    }
+    return true;
+  }
+
+  private async reset(): Promise<Settings> {
+    this.echoIsOff = false;
+    const isBanner = (text: string): boolean => !/^(STOPPED|NO DATA|[0-9A-F ]+)$/.test(text);
+    if ((await this.query('ATWS', isBanner)) === null) await this.query('ATZ', isBanner);
+    await this.set('ATE0');
+    await this.set('ATS0');
+    // Without headers, no answer can be tied to a module.
+    if (!(await this.set('ATH1'))) throw new AdapterFault('The adapter cannot show headers');
+    // Adaptive timing would cut off a slow module.
+    await this.set('ATAT0');
+    this.settings = { ...AFTER_RESET };
+    return this.settings;
+  }
+
+  private async setOrSubstitute(command: string): Promise<boolean> {
+    if (await this.set(command)) return true;
+    const substitutes = substitutesFor(command);
+    for (const substitute of substitutes ?? []) if (!(await this.set(substitute))) return false;
+    return substitutes !== null;
+  }
+
+  private async set(command: string): Promise<boolean> {
+    const name = /^AT(CRA|CEA|FCS[HDM]|TP|SH|CP|CF|CM)(?=.)/.exec(command)?.[0] ?? command;
+    if (this.missingCommands.has(name)) return false;
+    const reply = await this.command(command, ({ lines, ...reply }) => {
+      if (this.showsRestart(reply)) throw new Restarted();
+      return lines.includes('OK');
+    });
+    if (reply) this.echoIsOff ||= !reply.echoed;
+    // A refused argument or order is no proof that the command itself is missing.
+    else if (!/^AT(SH|FCSM)/.test(command)) this.missingCommands.add(name);
+    return reply !== null;
+  }
+
+  private async query(command: string, fits: (line: string) => boolean): Promise<string | null> {
+    const reply = await this.command(command, ({ lines }) => fits(lines.at(-1) ?? ''));
+    return reply?.lines.at(-1)?.slice(0, 60) ?? null;
+  }
+
+  /** Null if the adapter does not know the command. */
+  private async command(
+    command: string,
+    isAnswer: (reply: ReplyText) => boolean,
+  ): Promise<ReplyText | null> {
+    let refusals = 0;
+    for (let attempt = 0; attempt < COMMAND_ATTEMPTS; attempt++) {
+      const exchange: Exchange = await this.link.exchange(command, COMMAND_TIMEOUT_MS);
+      const reply = readReplyText(exchange.reply, command);
+      if (reply.error?.kind === 'unknown_command') {
+        // One question mark may only mean that the command was garbled on its way.
+        if (++refusals === 2) return null;
+        continue;
+      }
+      const isWhole = !exchange.end && reply.lines.length > 0 && reply.lines[0] !== 'STOPPED';
+      if (isWhole && isAnswer(reply)) return reply;
+      await this.link.settle(SETTLE_MS);
+    }
+    throw new AdapterFault(`The adapter gave no usable answer to ${command}`);
+  }
+}

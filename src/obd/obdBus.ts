@@ -1,0 +1,203 @@
+import { dataBySender, positives, type Answer } from './answers';
+import { readUint } from './hex';
+import { readSupportedPids, supportOf } from './liveData';
+import { SLOW_ROUND_TRIP_MS, TIMER_MS, type Heard, type Requester } from './requester';
+import { REQUEST } from './requests';
+import { busOf, isEngineId, PROTOCOL, type BusKind } from './target';
+
+interface Responder {
+  id: string;
+  /** It answered within the short timer. */
+  isFast: boolean;
+  supported: { pids: number[]; pages: number };
+}
+
+/** Nearly every car since 2008 uses one of these, and a wrong try costs a tenth of a search. */
+const LIKELY_PROTOCOLS = [PROTOCOL.can11, PROTOCOL.can29];
+const EVERY_MODULE_ANSWERS: string[] = [REQUEST.storedCodes, REQUEST.pendingCodes];
+/** Others may answer too, but nothing is gained by waiting for them. */
+const ENGINE_ANSWERS: string[] = [REQUEST.vin, REQUEST.warningLamp, REQUEST.speed, '0917'];
+const MAX_REPLY_COUNT = 15;
+const SEARCH_ROUNDS = 3;
+
+const sendersOf = (answers: Answer[]): Set<string> =>
+  new Set(answers.filter(({ kind }) => kind !== 'pending').map(({ sender }) => sender));
+
+const bitmapSenders = (answers: Answer[]): Set<string> =>
+  sendersOf(positives(answers).filter(({ data }) => readSupportedPids(data)));
+
+/** The modules that answer standard OBD broadcasts, and how long each is worth waiting for. */
+export class ObdBus {
+  /** Null while the car's answers cannot tell. Bad clones send only two request bytes. */
+  sendsLongRequests: boolean | null = null;
+  private responders: Responder[] = [];
+
+  constructor(private readonly requester: Requester) {}
+
+  get kind(): BusKind {
+    return busOf(this.requester.protocol);
+  }
+
+  get responderIds(): string[] {
+    return this.responders.map(({ id }) => id);
+  }
+
+  /** Finds the protocol and who is on it. False if nothing answers: the ignition is off. */
+  async wake(): Promise<boolean> {
+    const quiet: number[] = [];
+    for (const protocol of LIKELY_PROTOCOLS) {
+      const { answers, failure } = await this.probe(protocol);
+      if (bitmapSenders(answers).size > 0) return this.survey(bitmapSenders(answers), 2);
+      if (failure !== 'no_bus') quiet.push(protocol);
+    }
+    // A bus that took the request may have only slow modules on it.
+    for (const protocol of quiet) {
+      this.requester.protocol = protocol;
+      if (await this.survey(new Set(), 0)) return true;
+    }
+    const protocol = await this.search();
+    if (protocol === null) return false;
+    this.requester.protocol = protocol;
+    const fast = this.kind === 'legacy' ? [] : (await this.probe(protocol)).answers;
+    return this.survey(bitmapSenders(fast), 2);
+  }
+
+  /** Null for a module that answers no broadcast. */
+  isFast(id: string): boolean | null {
+    return this.responders.find((responder) => responder.id === id)?.isFast ?? null;
+  }
+
+  /** The responder that the standard names as the engine, if there is one. */
+  get engineId(): string | null {
+    return this.responderIds.find(isEngineId) ?? null;
+  }
+
+  async isAwake(): Promise<boolean> {
+    if (positives(await this.broadcast(REQUEST.supportedPids)).length > 0) return true;
+    // From a fresh set-up, so that a setting gone wrong cannot pass for a silent car.
+    this.requester.adapter.forgetSettings();
+    return bitmapSenders((await this.askBitmaps(REQUEST.supportedPids, 2)).answers).size > 0;
+  }
+
+  /**
+   * Waits as long as the slowest module that may answer, and asks once more if one was not heard,
+   * since a lost frame looks just like silence.
+   */
+  async broadcast(request: string): Promise<Answer[]> {
+    const { engineId, requester } = this;
+    const support = ({ id, supported }: Responder): 'yes' | 'no' | 'maybe' => {
+      if (engineId && id !== engineId && ENGINE_ANSWERS.includes(request)) return 'no';
+      if (request.startsWith('01')) return supportOf(supported, readUint(request, 1));
+      return EVERY_MODULE_ANSWERS.includes(request) ? 'yes' : 'maybe';
+    };
+    const awaited = this.responders.filter((responder) => support(responder) !== 'no');
+    const isPatient =
+      awaited.some(({ isFast }) => !isFast) || this.responders.every(({ isFast }) => !isFast);
+    const isOwed = awaited.some((responder) => support(responder) === 'yes');
+    const timerMs = (isLong: boolean): number => (isLong ? TIMER_MS.long : TIMER_MS.short);
+
+    // The count covers every module, listed or not, so that it hides none. An adapter that counts
+    // frames could still hide one behind another's long reply.
+    const count = this.responders.length;
+    const isCountSafe =
+      request.startsWith('01') || (count === 1 && !requester.countCutsLongReplies);
+    const usesCount = requester.countWorks && isCountSafe && count <= MAX_REPLY_COUNT;
+
+    const { answers } = await requester.ask({
+      target: 'broadcast',
+      request,
+      attempts: [
+        { timerMs: timerMs(isPatient), replyCount: usesCount ? count : undefined },
+        { timerMs: timerMs(isPatient || isOwed) },
+      ],
+      isAnswered: (heard) => awaited.every(({ id }) => sendersOf(heard).has(id)),
+    });
+    return answers;
+  }
+
+  private probe(protocol: number): Promise<Heard> {
+    this.requester.protocol = protocol;
+    return this.requester.ask({
+      target: 'broadcast',
+      request: REQUEST.supportedPids,
+      attempts: [{ timerMs: TIMER_MS.short }],
+      isAnswered: (heard) => bitmapSenders(heard).size > 0,
+      tolerateFaults: true,
+    });
+  }
+
+  private async search(): Promise<number | null> {
+    const { requester } = this;
+    requester.protocol = PROTOCOL.search;
+    // A fault or a dropped link between the two commands loses the result.
+    for (let round = 0; round < SEARCH_ROUNDS; round++) {
+      const { failure } = await requester.ask({
+        target: 'broadcast',
+        request: REQUEST.supportedPids,
+        attempts: [{ timerMs: TIMER_MS.long }],
+        isAnswered: () => false,
+        tolerateFaults: true,
+      });
+      if (failure === 'no_bus') return null;
+
+      const protocol = await requester.survivingDrops(() => requester.adapter.readProtocol());
+      if (protocol !== null) return protocol;
+      requester.adapter.forgetSettings();
+    }
+    return null;
+  }
+
+  private askBitmaps(request: string, attempts: number): Promise<Heard> {
+    return this.requester.ask({
+      target: 'broadcast',
+      request,
+      attempts: Array.from({ length: attempts }, () => ({ timerMs: TIMER_MS.long })),
+      isAnswered: (answers) => bitmapSenders(answers).size > 0,
+    });
+  }
+
+  /** One patient broadcast finds the slow modules, and on CAN shows up a bad clone too. */
+  private async survey(fast: Set<string>, plainAttempts: number): Promise<boolean> {
+    let heard =
+      this.kind === 'legacy' ? null : await this.askBitmaps(REQUEST.supportedPidsTwoPages, 1);
+    const askedTwoPages = heard !== null && bitmapSenders(heard.answers).size > 0;
+    if (!heard || !askedTwoPages)
+      heard = await this.askBitmaps(REQUEST.supportedPids, plainAttempts);
+
+    const bitmaps = dataBySender(heard.answers);
+    this.responders = [...new Set([...fast, ...bitmapSenders(heard.answers)])].map((id) => {
+      const [longest = ''] = (bitmaps.get(id) ?? []).sort((a, b) => b.length - a.length);
+      // A module whose bitmap was lost may support anything.
+      const supported = readSupportedPids(longest) ?? { pids: [0], pages: 0 };
+      return { id, isFast: fast.has(id), supported };
+    });
+
+    // An answer that came late can make a slow module look fast; the survey's own time shows it.
+    const tookLong = heard.elapsedMs > TIMER_MS.long + SLOW_ROUND_TRIP_MS;
+    if (tookLong && this.responders.every(({ isFast }) => isFast)) {
+      for (const responder of this.responders) responder.isFast = false;
+    }
+
+    const withSecondPage = this.responders.filter(({ supported }) => supported.pids.includes(0x20));
+    if (askedTwoPages && withSecondPage.length > 0) {
+      this.sendsLongRequests = withSecondPage.some(({ supported }) => supported.pages === 2);
+    }
+    if (this.responders.length > 0 && this.kind !== 'legacy') {
+      await this.tryReplyCount(fast.size || this.responders.length, heard.elapsedMs);
+    }
+    return this.responders.length > 0;
+  }
+
+  /** The digit is trusted only if it keeps the answers and visibly ends the wait. */
+  private async tryReplyCount(replyCount: number, patientMs: number): Promise<void> {
+    const { answers, elapsedMs } = await this.requester.ask({
+      target: 'broadcast',
+      request: REQUEST.supportedPids,
+      attempts: [{ timerMs: TIMER_MS.long, replyCount: Math.min(replyCount, MAX_REPLY_COUNT) }],
+      isAnswered: (heard) => bitmapSenders(heard).size >= replyCount,
+      tolerateFaults: true,
+    });
+    this.requester.countWorks =
+      bitmapSenders(answers).size >= replyCount && elapsedMs < patientMs - TIMER_MS.long / 2;
+  }
+}

@@ -1,0 +1,46 @@
+/** `legacy` is K-line or J1850. */
+export type BusKind = 'can11' | 'can29' | 'legacy';
+
+export interface ModuleAddress {
+  /** The CAN id to send on: 3 hex digits, or 8 for a 29-bit id. */
+  requestHeader: string;
+  replyId: string;
+  /** BMW sends everything on one id and names the module in the first byte. */
+  extendedAddress?: string;
+}
+
+export type Target = ModuleAddress | 'broadcast';
+
+/** The adapter's protocol numbers, as `ATDPN` reports them. */
+export const PROTOCOL = { search: 0, can11: 6, can29: 7, slowCan11: 8, slowCan29: 9 } as const;
+
+export function busOf(protocol: number): BusKind {
+  if (protocol < PROTOCOL.can11) return 'legacy';
+  return protocol % 2 === 0 ? 'can11' : 'can29';
+}
+
+/** One car may need both id widths; the bit rate stays the car's own. */
+export function protocolFor(target: Target, carProtocol: number): number {
+  if (target === 'broadcast') return carProtocol;
+  const narrow = carProtocol >= PROTOCOL.slowCan11 ? PROTOCOL.slowCan11 : PROTOCOL.can11;
+  return target.requestHeader.length === 8 ? narrow + 1 : narrow;
+}
+
+/** The address of a module that answered a broadcast, by the rule of ISO 15765-4. */
+export function standardAddress(replyId: string): ModuleAddress | null {
+  if (/^7E[89A-F]$/.test(replyId)) {
+    return { requestHeader: `7E${parseInt(replyId.slice(2), 16) - 8}`, replyId };
+  }
+  if (/^18DAF1..$/.test(replyId)) return { requestHeader: `18DA${replyId.slice(6)}F1`, replyId };
+  return null;
+}
+
+/** On K-line and J1850, addresses 10 to 17 belong to the engine. */
+export function isEngineId(replyId: string): boolean {
+  return /^(7E8|18DAF110|1[0-7])$/.test(replyId);
+}
+
+/** Such a module needs no filter and no flow control of its own. */
+export function passesDefaultFilter({ requestHeader, replyId }: ModuleAddress): boolean {
+  return standardAddress(replyId)?.requestHeader === requestHeader;
+}
