@@ -1,0 +1,21 @@
+import { dashboardOf, type Band, type Reading } from './assessment';
+
+const POINTS_PER_PERCENT = 20;
+const CLUSTER_LOWER_PENALTY = 15;
+const LOWEST_SCORE = { consistent: 90, minor: 70 } as const;
+
+export function scoreOf(readings: Reading[], toleranceKm: number): number | null {
+  if (readings.length < 2) return null;
+  const figures = readings.map(({ km }) => km);
+  const [highest, lowest] = [Math.max(...figures), Math.min(...figures)];
+  const spreadPercent = highest - lowest > toleranceKm ? ((highest - lowest) / highest) * 100 : 0;
+  const dashboard = dashboardOf(readings);
+  const penalty = dashboard && highest - dashboard.km > toleranceKm ? CLUSTER_LOWER_PENALTY : 0;
+  return Math.max(0, Math.round(100 - spreadPercent * POINTS_PER_PERCENT) - penalty);
+}
+
+export function bandOf(score: number | null): Band {
+  if (score === null) return 'insufficient';
+  if (score >= LOWEST_SCORE.consistent) return 'consistent';
+  return score >= LOWEST_SCORE.minor ? 'minor' : 'significant';
+}
