@@ -1,0 +1,12 @@
+/** The timing model, in ms: assumptions drawn from public logs, not measurements of a car. */
+export const TIMING = {
+  roundTrip: 60,
+  fullReset: 900,
+  warmReset: 30,
+  protocolSearch: 2000,
+  answer: 40,
+  slowAnswer: 500,
+  furtherFrame: 15,
+  defaultTimer: 200,
+  adaptiveTimer: 120,
+} as const;
