@@ -103,7 +103,7 @@ export class ObdBus {
       request.startsWith('01') || (count === 1 && !requester.countCutsLongReplies);
     const usesCount = requester.countWorks && isCountSafe && count <= MAX_REPLY_COUNT;
 
-    const { answers } = await requester.ask({
+    const { answers, atOnce, elapsedMs } = await requester.ask({
       target: 'broadcast',
       request,
       attempts: [
@@ -112,7 +112,15 @@ export class ObdBus {
       ],
       isAnswered: (heard) => awaited.every(({ id }) => sendersOf(heard).has(id)),
     });
+    if (!atOnce && isOwed) this.learnFrom(elapsedMs, awaited);
     return answers;
+  }
+
+  /** An answer that came late can make a slow module look fast; a patient broadcast shows it. */
+  private learnFrom(patientMs: number, heard: Responder[]): void {
+    if (patientMs < TIMER_MS.long + SLOW_ROUND_TRIP_MS || heard.some(({ isFast }) => !isFast))
+      return;
+    for (const responder of heard) responder.isFast = false;
   }
 
   private probe(protocol: number): Promise<Heard> {
@@ -131,6 +139,7 @@ export class ObdBus {
     requester.protocol = PROTOCOL.search;
     // A fault or a dropped link between the two commands loses the result.
     for (let round = 0; round < SEARCH_ROUNDS; round++) {
+      requester.adapter.forgetSettings();
       const { failure } = await requester.ask({
         target: 'broadcast',
         request: REQUEST.supportedPids,
@@ -142,7 +151,6 @@ export class ObdBus {
 
       const protocol = await requester.survivingDrops(() => requester.adapter.readProtocol());
       if (protocol !== null) return protocol;
-      requester.adapter.forgetSettings();
     }
     return null;
   }
@@ -172,11 +180,7 @@ export class ObdBus {
       return { id, isFast: fast.has(id), supported };
     });
 
-    // An answer that came late can make a slow module look fast; the survey's own time shows it.
-    const tookLong = heard.elapsedMs > TIMER_MS.long + SLOW_ROUND_TRIP_MS;
-    if (tookLong && this.responders.every(({ isFast }) => isFast)) {
-      for (const responder of this.responders) responder.isFast = false;
-    }
+    this.learnFrom(heard.elapsedMs, this.responders);
 
     const withSecondPage = this.responders.filter(({ supported }) => supported.pids.includes(0x20));
     if (askedTwoPages && withSecondPage.length > 0) {

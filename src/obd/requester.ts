@@ -74,7 +74,7 @@ export class Requester {
   async ask(question: Question): Promise<Heard> {
     const attempts = [...question.attempts];
     const heard: Heard = { answers: [], failure: null, atOnce: true, elapsedMs: 0 };
-    let faults = 0;
+    const faults: (Failure | null)[] = [];
     let countFailed = false;
 
     for (let attempt = attempts.shift(); attempt; attempt = attempts.shift()) {
@@ -87,7 +87,7 @@ export class Requester {
 
       // In a broadcast, the damaged part may be the answer of one more module.
       const mayHideMore = question.target === 'broadcast' && (heard.failure !== null || isWaiting);
-      if (question.isAnswered(heard.answers) && (!mayHideMore || faults > 0)) {
+      if (question.isAnswered(heard.answers) && (!mayHideMore || faults.length > 0)) {
         if (countFailed && ++this.countStrikes >= COUNT_STRIKES) this.countWorks = false;
         return { ...heard, failure: null };
       }
@@ -97,10 +97,12 @@ export class Requester {
 
       if (heard.failure === 'unreachable' || (heard.failure && question.tolerateFaults)) break;
       if (!heard.failure && !isWaiting) continue;
-      if (++faults >= this.attemptsAfter(heard.failure)) {
+      faults.push(heard.failure);
+      const repeats = faults.filter((failure) => failure === heard.failure).length;
+      if (repeats >= this.attemptsAfter(heard.failure)) {
         return { ...heard, failure: heard.failure ?? 'endless' };
       }
-      attempts.unshift(await this.carefulAttempt(attempt, heard.failure, faults));
+      attempts.unshift(await this.carefulAttempt(attempt, heard.failure, repeats));
     }
     return heard;
   }
@@ -125,17 +127,17 @@ export class Requester {
   private async carefulAttempt(
     failed: Attempt,
     failure: Failure | null,
-    faults: number,
+    repeats: number,
   ): Promise<Attempt> {
     if (!failure) {
       // The module said "wait". An adapter that counts that frame needs a count one higher.
-      return failed.replyCount && faults === 1
+      return failed.replyCount && repeats === 1
         ? { timerMs: TIMER_MS.long, replyCount: failed.replyCount + 1 }
         : { timerMs: TIMER_MS.longest };
     }
     await this.survivingDrops(() => this.adapter.link.settle(SETTLE_MS));
     // Damage that repeats may come from a restart that nothing announced.
-    if (faults === 2) this.adapter.forgetSettings();
+    if (repeats === 2) this.adapter.forgetSettings();
     return { timerMs: Math.max(failed.timerMs, TIMER_MS.long) };
   }
 

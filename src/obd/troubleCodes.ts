@@ -27,19 +27,10 @@ function codeName(pair: string): string {
 
 /** One answer to service 03, 07 or 0A. Null if the bytes are no list of codes. */
 export function readStandardCodes(data: string, bus: BusKind): string[] | null {
-  const length = byteLength(data);
-  // On CAN the first byte is a count when it matches the length, zero padding aside.
-  const hasCount =
-    bus !== 'legacy' &&
-    length % 2 === 1 &&
-    readUint(data) * 2 < length &&
-    /^0*$/.test(sliceBytes(data, 1 + readUint(data) * 2));
-  const pairs = hasCount ? sliceBytes(data, 1) : data;
-  const [whole, rest] = [byteLength(pairs) - (byteLength(pairs) % 2), byteLength(pairs) % 2];
-  if (rest && readUint(pairs, whole) !== 0) return null;
-  return splitBytes(sliceBytes(pairs, 0, whole), 2)
-    .filter((pair) => pair !== '0000')
-    .map(codeName);
+  // On CAN the first byte is a count when it matches the length.
+  const hasCount = bus !== 'legacy' && byteLength(data) === 1 + readUint(data) * 2;
+  const pairs = splitBytes(hasCount ? sliceBytes(data, 1) : data, 2).filter((pair) => !/^0+$/.test(pair));
+  return pairs.every((pair) => byteLength(pair) === 2) ? pairs.map(codeName) : null;
 }
 
 function statusOf(bits: number): TroubleCode['status'] | null {

@@ -14,7 +14,7 @@ export function readVinText(data: string): string {
 /** Null for a blank, filler or partial value, so that it never counts as another car's VIN. */
 export function readVin(data: string): string | null {
   const text = readVinText(data).toUpperCase();
-  const isFiller = /^(.)\1\1/.test(text) || /^0/.test(text) || /(0{6}|X{6})$/.test(text);
+  const isFiller = /^(.)\1{4}/.test(text) || /^0/.test(text) || /(0{6}|X{6})$/.test(text);
   return isVin(text) && !isFiller ? text : null;
 }
 
