@@ -1,0 +1,33 @@
+import type { privacy as english } from '../en/privacy';
+
+export const privacy: typeof english = {
+  title: 'Aydınlatma metni',
+  intro:
+    '6698 sayılı Kişisel Verilerin Korunması Kanunu’nun (KVKK) 10. maddesi uyarınca bilgilendirme.',
+  sections: {
+    sent: {
+      title: 'Uygulama hiçbir yere veri göndermez',
+      body: 'Hesap, sunucu, kullanım ölçümü veya reklam yoktur. Raporlarınız bu cihazda kalır ve bulut yedeğine alınmaz. Adaptör ile telefon arasındaki kablosuz bağlantı adaptöre aittir ve çoğu adaptör bunu şifrelemez: aracın yakınındaki biri dinleyebilir.',
+    },
+    controller: {
+      title: 'Veri sorumlusu',
+      body: 'Burada kaydedilenlerin veri sorumlusu sizsiniz veya adına tarama yaptığınız işletmedir. Uygulamayı geliştirenlere hiçbir veri ulaşmaz; bunları göremezler.',
+    },
+    purpose: {
+      title: 'Hangi veriler, hangi amaçla',
+      body: 'Plaka, şasi numarası, araç bilgileri, kilometre değerleri, arıza kodları, notlarınız ve profil bilgileriniz. Bunlar yalnızca aracın kilometrelerini karşılaştırmak, raporunu hazırlamak ve aynı araca ait önceki taramalarınızla kıyaslamak için kullanılır.',
+    },
+    recipients: {
+      title: 'Kimlere aktarılır',
+      body: 'Siz bir PDF, liste, tarama kaydı veya yedek paylaşmadıkça hiç kimseye. Alıcıyı siz seçersiniz. Paylaşım için kullandığınız uygulama dosyayı yurt dışına aktarabilir.',
+    },
+    method: {
+      title: 'Toplama yöntemi ve hukuki sebep',
+      body: 'Veriler adaptör aracılığıyla araçtan otomatik olarak okunur veya sizin tarafınızdan girilir. Hukuki sebep, madde 5/2-c (satış veya inceleme sözleşmesinin kurulması ya da ifası) ile 5/2-f’dir (aracı kontrol etmekteki meşru menfaat). Bir aracı yalnızca sahibinin bilgisiyle tarayın.',
+    },
+    rights: {
+      title: 'Haklarınız',
+      body: '11. madde uyarınca ilgili kişi, veri sorumlusundan verisinin işlenip işlenmediğini, amacını ve kimlere aktarıldığını öğrenebilir; düzeltilmesini veya silinmesini ve bunun alıcılara bildirilmesini isteyebilir; yalnızca otomatik analizle çıkan sonuca itiraz edebilir; hukuka aykırı işleme nedeniyle zararının giderilmesini talep edebilir. Kişisel Verileri Koruma Kurulu’na şikâyette de bulunabilir. Uygulamada her raporu düzeltebilir, silebilir veya profilden tüm verileri silebilirsiniz.',
+    },
+  },
+};
