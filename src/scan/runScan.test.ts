@@ -21,7 +21,7 @@ function answerInTurn(car, replyId, request, answers) {
 test('reports each step in order, and reads the slow module', async () => {
   const scan = await scanSimulated('focus');
   const running = scan.events
-    .map(({ steps }) => Object.keys(steps).find((name) => steps[name] === 'running'))
+    .map(({ steps = {} }) => Object.keys(steps).find((name) => steps[name] === 'running'))
     .filter(Boolean);
   expect(running).toEqual([
     'ignition',
@@ -269,7 +269,7 @@ describe('interruptions', () => {
     const controller = new AbortController();
     const scan = await scanSimulated('focus', {
       signal: controller.signal,
-      onEvent: ({ steps }) => steps.abs === 'running' && controller.abort(),
+      onEvent: ({ steps }) => steps?.abs === 'running' && controller.abort(),
     });
     expect(scan.kind).toBe('cancelled');
     expect(await scan.clock.run(readVinOnly(scan.adapter))).toEqual({ vin: FORD, stoppedBy: null });

@@ -1,5 +1,6 @@
 import type { Adapter } from '../obd/adapter';
 import type { Exchange } from '../obd/link';
+import type { Make } from '../vehicles/makes';
 import { Scan, type ScanInput } from './scan';
 import type { ScanRecord } from './scanRecord';
 import { runSession, type StopReason } from './session';
@@ -8,6 +9,7 @@ import type { Steps } from './steps';
 export type ScanEvent =
   /** `soFar` gives what a crash right now should not lose; null until there is a reading. */
   | { type: 'steps'; steps: Steps; soFar(): ScanRecord | null }
+  | { type: 'make'; make: Make | null }
   | { type: 'link'; state: 'reconnecting' | 'restored' };
 
 export type ScanError = Exclude<StopReason, 'cancelled'> | 'adapter_unreachable';
@@ -38,7 +40,10 @@ export async function runScan(adapter: Adapter, options: ScanOptions): Promise<S
     adapter,
     { signal, onLink: (state) => onEvent?.({ type: 'link', state }) },
     (session) => {
-      started = new Scan(adapter, session, options, onStep);
+      started = new Scan(adapter, session, options, {
+        onStep,
+        onMake: (make) => onEvent?.({ type: 'make', make }),
+      });
       return started.run();
     },
   );

@@ -1,7 +1,7 @@
 import type { AssessmentInput, TypedFigures } from '../assessment/assessment';
 import type { Adapter } from '../obd/adapter';
 import type { ModuleAnswer } from '../obd/moduleChannel';
-import { familyOf, identifyMake } from '../vehicles/makes';
+import { familyOf, identifyMake, type Make } from '../vehicles/makes';
 import type { Family } from '../vehicles/profileSchema';
 import { confirmValues, withholdUnconfirmed } from './confirm';
 import { checkIgnition, readCarVin, type VinAnswer } from './identify';
@@ -41,7 +41,7 @@ export class Scan {
     private readonly adapter: Adapter,
     private readonly session: Session,
     private readonly input: ScanInput,
-    private readonly onStep: (scan: Scan) => void,
+    private readonly listener: { onStep(scan: Scan): void; onMake(make: Make | null): void },
   ) {
     this.startedAt = this.now();
     this.notebook = new Notebook(() => this.now());
@@ -116,6 +116,7 @@ export class Scan {
     const { typedVin = null, typedMake = null, demoFamily } = this.input;
     const make = identifyMake(this.vin?.vin ?? typedVin, typedMake);
     this.make = make?.name ?? null;
+    if (!demoFamily) this.listener.onMake(make);
     this.family = demoFamily ?? familyOf(make, this.session.bus.kind);
     const plan = planFor(this.family);
     this.session.requester.permit = plan.permit;
@@ -152,7 +153,7 @@ export class Scan {
   private async step(name: StepName, work: () => Promise<StepStatus>): Promise<void> {
     const report = (status: StepStatus): void => {
       this.steps = { ...this.steps, [name]: status };
-      this.onStep(this);
+      this.listener.onStep(this);
     };
     report('running');
     report(await work());

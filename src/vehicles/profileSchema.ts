@@ -135,3 +135,7 @@ export const profileFileSchema = z.strictObject({
   standardRows: z.array(layoutSchema.transform(withDecodeRule).refine(fitsPayload, FITS)),
   families: z.array(familySchema),
 });
+
+export function mainRoleOf(role: ModuleRole | null): (typeof MAIN_ROLES)[number] | 'other' {
+  return MAIN_ROLES.find((main) => main === role) ?? 'other';
+}
