@@ -1,0 +1,152 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type {
+  Assessment,
+  Band,
+  EarlierScan,
+  Finding,
+  OpenPoint,
+  TypedFigures,
+} from '../assessment/assessment';
+import type { Exchange } from '../obd/link';
+import type { TroubleCode } from '../obd/troubleCodes';
+import type { UnscoredReport, Vehicle } from '../report/report';
+import type { ScanRecord } from '../scan/scanRecord';
+import type { ModuleReading } from '../vehicles/moduleReading';
+
+// After a change here, run `npx drizzle-kit generate`. JSON columns need a migration too.
+
+export const profiles = sqliteTable('profiles', {
+  id: text().primaryKey(),
+  displayName: text(),
+  businessName: text(),
+  phone: text(),
+  logo: text(),
+  role: text({ enum: ['dealer', 'inspector', 'buyer'] })
+    .notNull()
+    .default('buyer'),
+  unit: text({ enum: ['km', 'mi'] })
+    .notNull()
+    .default('km'),
+  /** Null follows the phone. */
+  language: text({ enum: ['tr', 'en'] }),
+  disclaimerAcceptedAt: text(),
+  preferredDeviceId: text(),
+});
+
+export const devices = sqliteTable('devices', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  firmware: text(),
+  lastConnectedAt: text().notNull(),
+});
+
+/** One row per scan, so that correcting or deleting one report never touches another. */
+export const vehicles = sqliteTable(
+  'vehicles',
+  {
+    id: text().primaryKey(),
+    /** The VIN that the report goes by. */
+    vin: text(),
+    typedVin: text(),
+    vinChoice: text().$type<Vehicle['vinChoice']>(),
+    plate: text(),
+    make: text(),
+    model: text(),
+    year: integer(),
+    createdAt: text().notNull(),
+  },
+  (table) => [index('vehicles_by_vin').on(table.vin)],
+);
+
+export const scans = sqliteTable(
+  'scans',
+  {
+    id: text().primaryKey(),
+    vehicleId: text()
+      .notNull()
+      .unique()
+      .references(() => vehicles.id, { onDelete: 'cascade' }),
+    deviceId: text().notNull(),
+    deviceName: text().notNull(),
+    startedAt: text().notNull(),
+    finishedAt: text().notNull(),
+    status: text({ enum: ['completed', 'partial'] }).notNull(),
+    score: integer(),
+    band: text().$type<Band>().notNull(),
+    openPoint: text().$type<OpenPoint>(),
+    rulesVersion: integer().notNull(),
+    /** The make that the scan went by, for a report with none typed. */
+    make: text(),
+    dashboardKm: integer(),
+    isDashboardInferred: integer({ mode: 'boolean' }).notNull(),
+    isDemo: integer({ mode: 'boolean' }).notNull(),
+    isRestored: integer({ mode: 'boolean' }).notNull(),
+    /** The plate and VINs, folded. */
+    searchText: text().notNull(),
+    notes: text().notNull(),
+  },
+  // The list is searched, filtered and paged in this index alone.
+  (table) => [index('scans_listing').on(table.startedAt, table.id, table.band, table.searchText)],
+);
+
+// The inferred type is drizzle's own long column builder.
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type
+const scanId = () =>
+  text()
+    .notNull()
+    .references(() => scans.id, { onDelete: 'cascade' });
+
+/** Kept apart so that the rows which the list reads stay narrow. */
+export const scanDetails = sqliteTable('scan_details', {
+  scanId: scanId().primaryKey(),
+  record: text({ mode: 'json' })
+    .$type<Omit<ScanRecord, 'modules' | 'startedAt' | 'finishedAt'>>()
+    .notNull(),
+  typed: text({ mode: 'json' }).$type<TypedFigures>().notNull(),
+  earlierScans: text({ mode: 'json' }).$type<EarlierScan[]>().notNull(),
+  weighing: text({ mode: 'json' })
+    .$type<Omit<Assessment, 'findings' | 'score' | 'band' | 'rulesVersion'>>()
+    .notNull(),
+});
+
+export const moduleReadings = sqliteTable(
+  'module_readings',
+  {
+    scanId: scanId(),
+    position: integer().notNull(),
+    replyId: text().notNull(),
+    module: text().$type<ModuleReading['role']>().notNull(),
+    status: text().$type<ModuleReading['status']>().notNull(),
+    failure: text().$type<ModuleReading['failure']>(),
+    vin: text(),
+    /** Each with its raw bytes and km. */
+    mileageValues: text({ mode: 'json' }).$type<ModuleReading['values']>().notNull(),
+    /** Null: not read. Descriptions are looked up when shown, in the reader's language. */
+    troubleCodes: text({ mode: 'json' }).$type<TroubleCode[]>(),
+    readAt: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.scanId, table.position] })],
+);
+
+export const findings = sqliteTable(
+  'findings',
+  {
+    scanId: scanId(),
+    position: integer().notNull(),
+    finding: text({ mode: 'json' }).$type<Finding>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.scanId, table.position] })],
+);
+
+export const scanLogs = sqliteTable('scan_logs', {
+  scanId: scanId().primaryKey(),
+  exchanges: text({ mode: 'json' }).$type<Exchange[]>().notNull(),
+});
+
+/** The scan in progress, kept step by step in case the app is closed. */
+export const unsavedScans = sqliteTable('unsaved_scans', {
+  id: text().primaryKey(),
+  report: text({ mode: 'json' }).$type<UnscoredReport>().notNull(),
+  log: text({ mode: 'json' }).$type<Exchange[]>().notNull(),
+});
