@@ -29,7 +29,9 @@ function codeName(pair: string): string {
 export function readStandardCodes(data: string, bus: BusKind): string[] | null {
   // On CAN the first byte is a count when it matches the length.
   const hasCount = bus !== 'legacy' && byteLength(data) === 1 + readUint(data) * 2;
-  const pairs = splitBytes(hasCount ? sliceBytes(data, 1) : data, 2).filter((pair) => !/^0+$/.test(pair));
+  const pairs = splitBytes(hasCount ? sliceBytes(data, 1) : data, 2).filter(
+    (pair) => !/^0+$/.test(pair),
+  );
   return pairs.every((pair) => byteLength(pair) === 2) ? pairs.map(codeName) : null;
 }
 

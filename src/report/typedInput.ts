@@ -165,12 +165,14 @@ export function toFormText(details?: TypedDetails): FormText {
   };
 }
 
-/** Answers that the user gave earlier hold only for what they were given about. */
-export function keepAnswers(before: TypedDetails, after: TypedDetails): TypedDetails {
-  const isSameVin = before.vehicle.typedVin === after.vehicle.typedVin;
-  const isSameFigure = before.typed.dashboard === after.typed.dashboard;
+/** The user's word that a figure is right holds only for that figure. */
+export function keepConfirmation(
+  before: TypedDetails,
+  { vehicle, typed }: TypedDetails,
+): TypedDetails {
+  const isSameFigure = before.typed.dashboard === typed.dashboard;
   return {
-    vehicle: { ...after.vehicle, vinChoice: isSameVin ? before.vehicle.vinChoice : null },
-    typed: { ...after.typed, dashboardConfirmed: isSameFigure && before.typed.dashboardConfirmed },
+    vehicle,
+    typed: { ...typed, dashboardConfirmed: isSameFigure && before.typed.dashboardConfirmed },
   };
 }

@@ -15,9 +15,12 @@ function toMake(matches: typeof entries): Make | null {
   return matches[0] ? { name: matches[0].name, candidates: matches } : null;
 }
 
-export const MAKE_NAMES = [...new Set(entries.map(({ name }) => name))].sort((a, b) =>
-  foldText(a).localeCompare(foldText(b)),
-);
+/** Blank, or on its way to a make that we know. */
+export function isStartOfMake(typed: string): boolean {
+  return entries.some(({ name, aliases }) =>
+    [name, ...aliases].some((each) => foldText(each).startsWith(foldText(typed))),
+  );
+}
 
 /** The longest matching prefix wins: JTH is a Lexus, any other JT a Toyota. */
 export function makeFromVin(vin: string): Make | null {

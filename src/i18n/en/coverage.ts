@@ -16,6 +16,7 @@ export const coverage = {
     maybe: 'The dashboard may not answer. Type its figure, so that it can be compared.',
     type: 'We cannot read the dashboard. Type its figure, so that it can be compared.',
   },
+  legendTitle: 'What the evidence means',
   legend: {
     logged: 'A real car’s reply was seen.',
     reported: 'A project that talks to real cars reads it.',

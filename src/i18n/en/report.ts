@@ -271,6 +271,5 @@ export const report = {
     needsDate: 'Add the date of the inspection.',
     needsKm: 'Add the km at the inspection.',
     tooLong: 'That is too long. Use at most 80 characters.',
-    notesTooLong: 'Notes take at most 1,000 characters. Shorten this one to save it.',
   },
 };

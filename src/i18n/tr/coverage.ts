@@ -18,6 +18,7 @@ export const coverage: typeof english = {
     maybe: 'Gösterge yanıt vermeyebilir. Karşılaştırılabilmesi için değerini yazın.',
     type: 'Göstergeyi okuyamıyoruz. Karşılaştırılabilmesi için değerini yazın.',
   },
+  legendTitle: 'Dayanaklar ne anlama geliyor',
   legend: {
     logged: 'Gerçek bir aracın yanıtı görüldü.',
     reported: 'Gerçek araçlarla çalışan bir proje bunu okuyor.',

@@ -277,6 +277,5 @@ export const report: typeof english = {
     needsDate: 'Muayene tarihini de yazın.',
     needsKm: 'Muayenedeki kilometreyi de yazın.',
     tooLong: 'Çok uzun. En fazla 80 karakter kullanın.',
-    notesTooLong: 'Not en fazla 1.000 karakter olabilir. Kaydedilmesi için kısaltın.',
   },
 };

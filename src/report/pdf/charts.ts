@@ -115,7 +115,10 @@ export function historyBlock({ history }: ReportView, { t }: Locale): Content {
     stack: [
       heading(t('report.section.history')),
       // A table, since columns in an unbreakable block take the height of the last one only.
-      { table: { widths: [width + 12, '*'], body: [[{ canvas: shapes }, list]] }, layout: 'noBorders' },
+      {
+        table: { widths: [width + 12, '*'], body: [[{ canvas: shapes }, list]] },
+        layout: 'noBorders',
+      },
     ],
   };
 }

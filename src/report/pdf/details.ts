@@ -123,7 +123,7 @@ export function appendixBlock(
     table: {
       headerRows: 1,
       dontBreakRows: true,
-      widths: [70, 46, 122, 92, 165],
+      widths: [62, 44, 140, 92, 157],
       body: [head, ...rows],
     },
     layout: ruled(1, 2),

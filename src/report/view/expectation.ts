@@ -12,7 +12,9 @@ export interface Expectation {
 /** What to tell the user before a scan. Null stands for a make that we do not know. */
 export function expectationFor(make: Make | null, { t }: Locale): Expectation {
   const { modules, dashboard } = coverageOfMake(make);
-  const expected = modules.filter(({ best }) => best && best.evidence !== 'inferred');
+  const expected = modules.filter(({ rows }) =>
+    rows.some(({ evidence }) => evidence !== 'inferred'),
+  );
   const intro = expected.length > 0 ? 'expect' : 'expectNone';
   return {
     intro: make ? t(`coverage.${intro}`, { make: make.name }) : t('coverage.unknown'),

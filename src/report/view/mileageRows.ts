@@ -78,7 +78,7 @@ export function mileageTable({ scan, assessment }: Report, words: Wording): Mile
   const scored = (reading: Reading): MileageRow => {
     const distance = words.distance(highestKm - reading.km);
     const isTied = readings.filter(({ km }) => km === highestKm).length > 1;
-const highest = readings.length > 1 && !isTied ? words.t('report.row.highest') : '';
+    const highest = readings.length > 1 && !isTied ? words.t('report.row.highest') : '';
     const isBelow = reading.km < highestKm;
     return {
       key: keyOf(reading),
@@ -111,7 +111,9 @@ const highest = readings.length > 1 && !isTied ? words.t('report.row.highest') :
     };
   });
   const rows = [...moduleRows, ...readings.filter(({ stands }) => stands === 'record').map(scored)];
-  const rank = (row: MileageRow): number => (row.isDashboard ? 0 : row.bar ? 1 : 2);
+  // What stands out comes right under the dashboard, and what was not compared last.
+  const rank = (row: MileageRow): number =>
+    [row.isDashboard, row.bar?.standsOut, row.bar, true].findIndex(Boolean);
   return {
     rows: rows.sort((a, b) => rank(a) - rank(b)),
     dashboardShare: dashboard && readings.length > 1 ? dashboard.km / highestKm : null,

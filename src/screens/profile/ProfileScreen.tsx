@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { useLocale } from '../../state/useLocale';
+import { Button, LinkRow } from '../../ui/Button';
+import { CarFrontIcon, ShieldCheckIcon, TrashIcon } from '../../ui/icons';
+import { Rule, Stack } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { BackupSection } from './BackupSection';
+import { DeleteAllSheet } from './DeleteAllSheet';
+import { LetterheadSection } from './LetterheadSection';
+import { PreferencesSection } from './PreferencesSection';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const [asksToDelete, setAsksToDelete] = useState(false);
+  return (
+    <Screen isTab title={t('app.tabs.profile')}>
+      <LetterheadSection />
+      <PreferencesSection />
+      <BackupSection />
+      <Stack gap={2}>
+        <Rule />
+        <LinkRow
+          icon={CarFrontIcon}
+          label={t('coverage.title')}
+          onPress={() => navigation.navigate('SupportedCars')}
+        />
+        <Rule />
+        <LinkRow
+          icon={ShieldCheckIcon}
+          label={t('privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <Rule />
+      </Stack>
+      <Button
+        kind="danger"
+        icon={TrashIcon}
+        label={t('app.profile.deleteAll')}
+        onPress={() => setAsksToDelete(true)}
+      />
+      {asksToDelete && <DeleteAllSheet onClose={() => setAsksToDelete(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import type { CodeList } from '../../report/view/codeList';
+import { useLocale } from '../../state/useLocale';
+import { Card, Row, Section, Stack } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+
+export function TroubleCodes({ list: { groups, remarks } }: { list: CodeList }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Section title={t('report.section.codes')}>
+      {groups.map(({ module, codes }) => (
+        <Card key={module}>
+          <Text size="small" heading={3} colour="accent">
+            {module}
+          </Text>
+          {codes.map(({ code, description, status }) => (
+            <Stack key={code} gap={0} accessible>
+              <Row spread wraps>
+                <Text bold tabular>
+                  {code}
+                </Text>
+                <Text size="small" colour="muted">
+                  {status}
+                </Text>
+              </Row>
+              <Text size="small">{description}</Text>
+            </Stack>
+          ))}
+        </Card>
+      ))}
+      <Stack gap={2}>
+        {remarks.map((remark) => (
+          <Text key={remark} size="small" colour="muted">
+            {remark}
+          </Text>
+        ))}
+      </Stack>
+    </Section>
+  );
+}

@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { BANDS } from '../../assessment/assessment';
+import { csvFile } from '../../state/exports';
+import { useLocale } from '../../state/useLocale';
+import type { ListFilter } from '../../storage/reportList';
+import { Button, IconButton } from '../../ui/Button';
+import { Choice } from '../../ui/Choice';
+import { ErrorText, Field } from '../../ui/Field';
+import { ClipboardListIcon, DownloadIcon, SearchIcon } from '../../ui/icons';
+import { Stack } from '../../ui/layout';
+import { EmptyState } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { GUTTER } from '../../ui/theme';
+import { useShare } from '../shared/useShare';
+import { ReportList } from './ReportList';
+import { useReportPages } from './useReportPages';
+
+const NO_FILTER: ListFilter = { search: '', band: null };
+
+const isFiltering = ({ search, band }: ListFilter): boolean => search !== '' || band !== null;
+
+export function ReportsScreen(): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const { window, hasFailed, showFrom } = useReportPages(filter);
+  const exportCsv = useShare(() => csvFile(filter, locale));
+  const hasRows = window !== null && window.count > 0;
+  const hasReports = hasRows || (window !== null && isFiltering(window.filter));
+
+  const bands = [
+    { value: null, label: t('app.list.all') },
+    ...BANDS.map((value) => ({ value, label: t(`report.band.${value}`) })),
+  ];
+  return (
+    <Screen
+      isTab
+      isFixed
+      title={t('app.tabs.reports')}
+      action={
+        hasRows && (
+          <IconButton
+            icon={DownloadIcon}
+            label={t('app.list.exportCsv')}
+            disabled={exportCsv.isBusy}
+            onPress={exportCsv.run}
+          />
+        )
+      }
+    >
+      <Stack gap={8} style={styles.gutter}>
+        {exportCsv.error !== null && <ErrorText>{t('app.common.actionFailed')}</ErrorText>}
+        {hasFailed && <ErrorText>{t('app.list.failed')}</ErrorText>}
+        {hasFailed && (
+          <Button label={t('app.common.retry')} onPress={() => setFilter({ ...filter })} />
+        )}
+        {hasReports && (
+          <Field
+            label={t('app.list.search')}
+            placeholder={t('app.list.search')}
+            hidesLabel
+            icon={SearchIcon}
+            autoCapitalize="characters"
+            enterKeyHint="search"
+            value={filter.search}
+            onChangeText={(search) => setFilter({ ...filter, search })}
+          />
+        )}
+      </Stack>
+      {hasReports && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.filters}
+          contentContainerStyle={styles.gutter}
+        >
+          <Choice
+            hidesLabel
+            label={t('app.list.filter')}
+            options={bands}
+            value={filter.band}
+            onChange={(band) => setFilter({ ...filter, band })}
+          />
+        </ScrollView>
+      )}
+      {hasRows && <ReportList window={window} showFrom={showFrom} />}
+      {window && !hasRows && (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.gutter}>
+          {hasReports ? (
+            <EmptyState
+              icon={SearchIcon}
+              title={t('app.list.noMatch')}
+              body={t('app.list.noMatchBody')}
+            >
+              <Button label={t('app.list.clear')} onPress={() => setFilter(NO_FILTER)} />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              icon={ClipboardListIcon}
+              title={t('app.list.empty')}
+              body={t('app.list.emptyBody')}
+            >
+              <Button
+                kind="primary"
+                label={t('app.list.startScan')}
+                onPress={() => navigation.navigate('Tabs', { screen: 'scan' })}
+              />
+            </EmptyState>
+          )}
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: GUTTER },
+  filters: { flexGrow: 0, flexShrink: 0, marginTop: 10, marginBottom: 6 },
+});

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import type { ScanError } from '../../scan/runScan';
+import { useLocale } from '../../state/useLocale';
+import { Notice } from '../../ui/Notice';
+
+export function ScanErrorNotice({ error }: { error: ScanError }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Notice
+      isProblem
+      title={t(`report.error.${error}.title`)}
+      body={t(`report.error.${error}.body`)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { useAppStore } from '../../state/appStore';
+import { usePalette } from '../../ui/theme';
+import { EditReportScreen } from '../editReport/EditReportScreen';
+import { PrivacyScreen } from '../info/PrivacyScreen';
+import { SupportedCarsScreen } from '../info/SupportedCarsScreen';
+import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+import { PdfPreviewScreen } from '../pdfPreview/PdfPreviewScreen';
+import { ProfileScreen } from '../profile/ProfileScreen';
+import { ReportScreen } from '../report/ReportScreen';
+import { ReportsScreen } from '../reports/ReportsScreen';
+import type { Routes, TabRoutes } from '../routes';
+import { ScanHomeScreen } from '../scanHome/ScanHomeScreen';
+import { ScanningScreen } from '../scanning/ScanningScreen';
+import { InterruptedScan } from './InterruptedScan';
+import { linking } from './page';
+import { TabBar } from './TabBar';
+
+const Root = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function Tabs(): ReactElement {
+  return (
+    <>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tab.Screen name="scan" component={ScanHomeScreen} />
+        <Tab.Screen name="reports" component={ReportsScreen} />
+        <Tab.Screen name="profile" component={ProfileScreen} />
+      </Tab.Navigator>
+      <InterruptedScan />
+    </>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const { ground } = usePalette();
+  const hasAccepted = useAppStore((state) => Boolean(state.profile?.disclaimerAcceptedAt));
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } };
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <Root.Navigator screenOptions={{ headerShown: false }}>
+        {hasAccepted ? (
+          <>
+            <Root.Screen name="Tabs" component={Tabs} />
+            <Root.Screen
+              name="Scanning"
+              component={ScanningScreen}
+              options={{ gestureEnabled: false }}
+            />
+            <Root.Screen name="Report" component={ReportScreen} />
+            <Root.Screen name="EditReport" component={EditReportScreen} />
+            <Root.Screen name="PdfPreview" component={PdfPreviewScreen} />
+          </>
+        ) : (
+          <Root.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+        <Root.Screen name="SupportedCars" component={SupportedCarsScreen} />
+        <Root.Screen name="Privacy" component={PrivacyScreen} />
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,108 @@
+import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { Icon, type Glyph } from './Icon';
+import { CircleAlertIcon } from './icons';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { FONT, RADIUS, TARGET, usePalette } from './theme';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** For a field under a heading that names it, or a search box. */
+  hidesLabel?: boolean;
+  icon?: Glyph;
+  hint?: string;
+  error?: string | null;
+  /** Sits inside the field, at its end. */
+  accessory?: ReactElement;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function ErrorText({ children }: { children: string }): ReactElement {
+  return (
+    <Row gap={6} top role="alert" accessible>
+      <Icon glyph={CircleAlertIcon} colour="significant" size={18} />
+      <Text size="caption" colour="significant" fills>
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+export function Field({
+  label,
+  hidesLabel,
+  icon,
+  hint,
+  error,
+  accessory,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const edge = palette[error ? 'significant' : isFocused ? 'accent' : 'outline'];
+  const frame = {
+    backgroundColor: palette.surface,
+    borderColor: edge,
+    boxShadow: isFocused ? `0 0 0 1px ${edge}` : undefined,
+  };
+  return (
+    <Stack gap={4}>
+      {!hidesLabel && (
+        <Text size="small" colour="muted" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.frame, frame]}>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon glyph={icon} colour="muted" />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          autoCorrect={false}
+          autoComplete="off"
+          placeholderTextColor={palette.muted}
+          {...input}
+          onFocus={() => setIsFocused(true)}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, { color: palette.text }, input.multiline && styles.multiline]}
+        />
+        {accessory}
+      </View>
+      {error ? (
+        <ErrorText>{error}</ErrorText>
+      ) : (
+        hint && (
+          <Text size="caption" colour="muted">
+            {hint}
+          </Text>
+        )
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.field },
+  icon: { paddingLeft: 14 },
+  // The frame shows the focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingHorizontal: 14,
+    fontFamily: FONT.regular,
+    fontSize: 17,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 120, paddingVertical: 12, textAlignVertical: 'top' },
+});

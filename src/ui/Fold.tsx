@@ -1,0 +1,34 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { Icon } from './Icon';
+import { ChevronDownIcon, ChevronUpIcon } from './icons';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `holdsOpen` keeps it open over something that must be seen, such as an error. */
+export function Fold({
+  title,
+  holdsOpen,
+  children,
+}: {
+  title: string;
+  holdsOpen?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const [isOpened, setIsOpened] = useState(false);
+  if (holdsOpen && !isOpened) setIsOpened(true);
+  return (
+    <Stack gap={4}>
+      <Touchable aria-expanded={isOpened} onPress={() => setIsOpened(!isOpened)}>
+        <Row>
+          <Text bold fills>
+            {title}
+          </Text>
+          <Icon glyph={isOpened ? ChevronUpIcon : ChevronDownIcon} colour="muted" />
+        </Row>
+      </Touchable>
+      {isOpened && children}
+    </Stack>
+  );
+}

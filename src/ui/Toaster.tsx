@@ -1,0 +1,4 @@
+/** Phones show toasts by themselves. */
+export function Toaster(): null {
+  return null;
+}
