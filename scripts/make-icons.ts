@@ -1,8 +1,7 @@
-// Draws the icons in assets/ with the Chromium on PATH: npx tsx scripts/make-icons.ts
-import { existsSync } from 'node:fs';
+// Draws the icons in assets/ with the Chromium on PATH: npm run icons
 import path from 'node:path';
 
-import { chromium } from 'playwright-core';
+import { launchChromium } from './chromium';
 
 const PANEL = '#0B141B';
 const ACCENT = '#6FE3FF';
@@ -30,8 +29,8 @@ const ICONS: Icon[] = [
   { file: 'monochrome-icon.png', sizePx: 1024, dialShare: 0.5, ground: 'none', monochrome: true },
   { file: 'splash-icon.png', sizePx: 1024, dialShare: 0.86, ground: 'none' },
   { file: 'favicon.png', sizePx: 96, dialShare: 0.82, ground: 'rounded', plain: true },
-  { file: 'web-icon-192.png', sizePx: 192, dialShare: 0.68, ground: 'square' },
-  { file: 'web-icon-512.png', sizePx: 512, dialShare: 0.68, ground: 'square' },
+  { file: '../public/web-icon-192.png', sizePx: 192, dialShare: 0.68, ground: 'square' },
+  { file: '../public/web-icon-512.png', sizePx: 512, dialShare: 0.68, ground: 'square' },
 ];
 
 /** Degrees clockwise from straight up, at `share` of the way round the dial. */
@@ -101,20 +100,8 @@ function svg(icon: Icon): string {
   </svg>`;
 }
 
-function findChromium(): string {
-  const searchPath: string = process.env.PATH ?? '';
-  const found = searchPath
-    .split(path.delimiter)
-    .flatMap((folder) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
-    )
-    .find((file) => existsSync(file));
-  if (!found) throw new Error('Chromium is not on PATH.');
-  return found;
-}
-
 async function main(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } });
     for (const icon of ICONS) {
