@@ -5,7 +5,7 @@ import { localeFor, type Locale } from '../i18n/locale';
 import { Adapter, AdapterFault } from '../obd/adapter';
 import { LinkError } from '../obd/transport';
 import { scoreReport, type Report } from '../report/report';
-import { sharedLog } from '../report/sharedLog';
+import { maskedLog } from '../report/maskedLog';
 import type { TypedDetails } from '../report/typedInput';
 import { viewOf } from '../report/view/reportView';
 import { runScan, type ScanOutcome } from '../scan/runScan';
@@ -129,7 +129,13 @@ export async function runScanCommand(flags: ScanFlags): Promise<void> {
   );
   const view = viewOf(report, locale, flags.unit);
   history?.add(report);
-  if (flags.shareLog) writeOutput(flags.shareLog, sharedLog(report, outcome.log), locale);
+  if (flags.shareLog) {
+    writeOutput(
+      flags.shareLog,
+      writeScanLog(report.scan, isDemo, maskedLog(report, outcome.log)),
+      locale,
+    );
+  }
   if (flags.pdf) {
     const { makePdf } = await import('../report/pdf/makePdf');
     writeOutput(flags.pdf, await makePdf(view, letterhead, locale), locale);

@@ -1,9 +1,9 @@
 import type { Locale } from '../i18n/locale';
 import { writeCsv } from '../report/csv';
 import { localDay, logFileName, pdfFileName } from '../report/fileName';
-import { sharedLog } from '../report/sharedLog';
 import { summarize } from '../report/summary';
 import { viewOf } from '../report/view/reportView';
+import { writeScanLog } from '../scan/scanLog';
 import { writeBackup } from '../storage/backup';
 import type { OutgoingFile } from '../storage/fileTypes';
 import { loadProfile } from '../storage/profile';
@@ -30,7 +30,7 @@ export async function pdfFile(
 
 export async function logFile(id: string): Promise<OutgoingFile> {
   const report = await loadReport(database(), id);
-  const content = sharedLog(report, await loadLog(database(), id));
+  const content = writeScanLog(report.scan, report.isDemo, await loadLog(database(), id));
   return { name: logFileName(summarize(report)), mimeType: 'application/json', content };
 }
 

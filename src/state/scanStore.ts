@@ -5,7 +5,7 @@ import type { TypedDetails } from '../report/typedInput';
 import { runScan, type ScanError, type ScanEvent, type ScanOutcome } from '../scan/runScan';
 import type { ScanRecord } from '../scan/scanRecord';
 import { PENDING_STEPS, type Steps } from '../scan/steps';
-import { dropUnsaved, keepUnsaved, saveScan, type UnsavedScan } from '../storage/reports';
+import { keepUnsaved, saveScan, type UnsavedScan } from '../storage/reports';
 import { changeReports, database } from './appStore';
 import { useConnectionStore, withAdapter, type Connection } from './connectionStore';
 
@@ -81,7 +81,7 @@ async function scanAndSave(
   };
   const outcome: ScanOutcome = await runScan(adapter, { ...input, signal, onEvent });
   if (outcome.kind !== 'finished') {
-    quietly(dropUnsaved(database(), id));
+    quietly(keepUnsaved(database(), null));
     return setPhase(
       outcome.kind === 'failed'
         ? { name: 'failed', error: outcome.error, details }
@@ -128,6 +128,6 @@ export async function save(unsaved: UnsavedScan): Promise<void> {
 export function leaveScan(): void {
   const { phase } = useScanStore.getState();
   if (phase.name === 'running') return controller?.abort();
-  if ('unsaved' in phase) quietly(dropUnsaved(database(), phase.unsaved.report.id));
+  if ('unsaved' in phase) quietly(keepUnsaved(database(), null));
   setPhase({ name: 'idle' });
 }

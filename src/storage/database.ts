@@ -7,9 +7,14 @@ export type Sql = SqliteRemoteDatabase;
 
 const FILE_NAME = 'odometer-checker.db';
 
-// Deleted rows stay readable without secure_delete, and a write-ahead log would keep copies of them.
-const PRAGMAS =
-  'PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE; PRAGMA foreign_keys = ON;';
+// Deleted rows stay readable without secure_delete, and a write-ahead log or a temporary file would
+// keep copies of them.
+const PRAGMAS = [
+  'secure_delete = ON',
+  'journal_mode = DELETE',
+  'temp_store = MEMORY',
+  'foreign_keys = ON',
+];
 
 export class DatabaseTooNew extends Error {}
 
@@ -43,7 +48,7 @@ export class Database {
   static async open(): Promise<Database> {
     const connection = await openDatabaseAsync(FILE_NAME);
     try {
-      await connection.execAsync(PRAGMAS);
+      await connection.execAsync(PRAGMAS.map((pragma) => `PRAGMA ${pragma};`).join(' '));
       const database = new Database(connection);
       await database.migrate();
       return database;

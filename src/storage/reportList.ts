@@ -11,9 +11,8 @@ export interface ListFilter {
   band: Band | null;
 }
 
-const { id, startedAt, status, score, band, openPoint, dashboardKm, isDemo, isRestored, notes } =
-  scans;
-const { plate, vin, model, year } = vehicles;
+const { startedAt, status, score, openPoint, dashboardKm, isDemo, isRestored } = scans;
+const { id, plate, vin, model, year, band, notes } = vehicles;
 const make = raw<string | null>`coalesce(${vehicles.make}, ${scans.make})`;
 const COLUMNS = {
   id,
@@ -43,22 +42,22 @@ export async function listReports(
   const search = foldText(filter.search);
   if (search === '' && filter.search.trim() !== '') return [];
   const matches = and(
-    search === '' ? undefined : raw`instr(${scans.searchText}, ${search}) > 0`,
+    search === '' ? undefined : raw`instr(${vehicles.searchText}, ${search}) > 0`,
     filter.band === null ? undefined : eq(band, filter.band),
   );
-  const newestFirst = [desc(startedAt), desc(id)];
+  const newestFirst = [desc(vehicles.createdAt), desc(id)];
   return database.read((sql) => {
     const page = sql
       .select({ id })
-      .from(scans)
+      .from(vehicles)
       .where(matches)
       .orderBy(...newestFirst)
       .limit(limit)
       .offset(offset);
     return sql
       .select(COLUMNS)
-      .from(scans)
-      .innerJoin(vehicles, eq(vehicles.id, scans.vehicleId))
+      .from(vehicles)
+      .innerJoin(scans, eq(scans.id, id))
       .where(inArray(id, page))
       .orderBy(...newestFirst);
   });

@@ -13,17 +13,27 @@ export interface ReportRows {
 
 export function toRows(report: Report): ReportRows {
   const { id, isDemo, isRestored, device, vehicle, typed, earlierScans, notes } = report;
-  const { modules, startedAt, finishedAt, ...record } = report.scan;
+  const { modules, startedAt, finishedAt, vin: readVin, ...record } = report.scan;
   const { findings: found, score, band, rulesVersion, ...weighing } = report.assessment;
   const { vin, status, openPoint, dashboardKm } = summarize(report);
-  const searchText = [vehicle.plate, record.vin, vehicle.typedVin]
+  const searchText = [vehicle.plate, readVin, vehicle.typedVin]
     .map((text) => foldText(text ?? ''))
     .join(' ');
+  const moduleVins = modules.map((module) => module.vin);
   return {
-    vehicle: { id, ...vehicle, vin, createdAt: startedAt },
+    vehicle: {
+      id,
+      ...vehicle,
+      vin,
+      readVin,
+      moduleVins,
+      notes,
+      searchText,
+      createdAt: startedAt,
+      band,
+    },
     scan: {
       id,
-      vehicleId: id,
       deviceId: device.id,
       deviceName: device.name,
       startedAt,
@@ -38,38 +48,33 @@ export function toRows(report: Report): ReportRows {
       isDashboardInferred: asEarlierScan(report)?.isInferred ?? false,
       isDemo,
       isRestored,
-      searchText,
-      notes,
     },
     details: { scanId: id, record, typed, earlierScans, weighing },
-    modules: modules.map(({ id: replyId, role, values, codes, ...rest }, position) => ({
-      ...rest,
-      scanId: id,
-      position,
-      replyId,
-      module: role,
-      mileageValues: values,
-      troubleCodes: codes,
-    })),
-    findings: found.map((finding, position) => ({ scanId: id, position, finding })),
+    modules: modules.map(
+      ({ id: replyId, role, status: moduleStatus, failure, values, codes, readAt }, position) => ({
+        scanId: id,
+        position,
+        replyId,
+        module: role,
+        status: moduleStatus,
+        failure,
+        mileageValues: values,
+        troubleCodes: codes,
+        readAt,
+      }),
+    ),
+    findings: found.map((finding, position) => {
+      const withoutVin = { ...finding, vin: undefined };
+      return { scanId: id, position, finding: withoutVin };
+    }),
   };
 }
 
 export function fromRows(rows: ReportRows): Report {
-  const {
-    id,
-    isDemo,
-    isRestored,
-    deviceId,
-    deviceName,
-    startedAt,
-    finishedAt,
-    score,
-    band,
-    rulesVersion,
-    notes,
-  } = rows.scan;
-  const { plate, typedVin, vinChoice, make, model, year } = rows.vehicle;
+  const { id, isDemo, isRestored, deviceId, deviceName, startedAt, finishedAt } = rows.scan;
+  const { score, band, rulesVersion } = rows.scan;
+  const { plate, typedVin, vinChoice, make, model, year, readVin, moduleVins, notes } =
+    rows.vehicle;
   const { record, typed, earlierScans, weighing } = rows.details;
   const modules = rows.modules.map((row) => ({
     id: row.replyId,
@@ -77,26 +82,25 @@ export function fromRows(rows: ReportRows): Report {
     status: row.status,
     failure: row.failure,
     values: row.mileageValues,
-    vin: row.vin,
+    vin: moduleVins[row.position] ?? null,
     codes: row.troubleCodes,
     readAt: row.readAt,
   }));
+  const found = rows.findings.map(({ finding }) =>
+    finding.type === 'different_vin'
+      ? { ...finding, vin: modules.find((module) => module.id === finding.moduleId)?.vin ?? '' }
+      : finding,
+  );
   return {
     id,
     isDemo,
     isRestored,
     device: { id: deviceId, name: deviceName },
     vehicle: { plate, typedVin, vinChoice, make, model, year },
-    scan: { ...record, startedAt, finishedAt, modules },
+    scan: { ...record, startedAt, finishedAt, vin: readVin, modules },
     typed,
     earlierScans,
-    assessment: {
-      ...weighing,
-      score,
-      band,
-      rulesVersion,
-      findings: rows.findings.map(({ finding }) => finding),
-    },
+    assessment: { ...weighing, score, band, rulesVersion, findings: found },
     notes,
   };
 }

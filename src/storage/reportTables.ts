@@ -74,7 +74,7 @@ export async function selectReports(sql: Sql, ids: string[]): Promise<Report[]> 
   const heads = await sql
     .select({ scan: scans, vehicle: vehicles, details: scanDetails })
     .from(scans)
-    .innerJoin(vehicles, eq(vehicles.id, scans.vehicleId))
+    .innerJoin(vehicles, eq(vehicles.id, scans.id))
     .innerJoin(scanDetails, eq(scanDetails.scanId, scans.id))
     .where(inArray(scans.id, ids));
   const modules = await sql

@@ -9,6 +9,7 @@ import {
   type Report,
   type UnscoredReport,
 } from '../report/report';
+import { maskedLog } from '../report/maskedLog';
 import type { TypedDetails } from '../report/typedInput';
 import type { Database, Sql } from './database';
 import { insertReports, selectLogs, selectReports, updateReport } from './reportTables';
@@ -26,7 +27,7 @@ async function earlierScansOf(sql: Sql, report: UnscoredReport): Promise<Earlier
   const rows = await sql
     .select({ at: scans.startedAt, km: scans.dashboardKm, isInferred: scans.isDashboardInferred })
     .from(vehicles)
-    .innerJoin(scans, eq(scans.vehicleId, vehicles.id))
+    .innerJoin(scans, eq(scans.id, vehicles.id))
     .where(
       and(
         eq(vehicles.vin, vin),
@@ -53,8 +54,8 @@ export function saveScan(
 ): Promise<Report> {
   return database.write(async (sql) => {
     const report = scoreReport(unscored, await earlierScansOf(sql, unscored));
-    await insertReports(sql, [{ report, log }]);
-    await sql.delete(unsavedScans).where(eq(unsavedScans.id, report.id));
+    await insertReports(sql, [{ report, log: maskedLog(report, log) }]);
+    await sql.delete(unsavedScans);
     return report;
   });
 }
@@ -63,6 +64,7 @@ export function loadReport(database: Database, id: string): Promise<Report> {
   return database.read((sql) => selectReport(sql, id));
 }
 
+/** With every VIN's serial masked. */
 export function loadLog(database: Database, id: string): Promise<Exchange[]> {
   return database.read(async (sql) => (await selectLogs(sql, [id])).get(id) ?? []);
 }
@@ -93,20 +95,15 @@ export function correctReport(
 }
 
 export async function saveNotes(database: Database, id: string, notes: string): Promise<void> {
-  await database.write((sql) => sql.update(scans).set({ notes }).where(eq(scans.id, id)));
+  await database.write((sql) => sql.update(vehicles).set({ notes }).where(eq(vehicles.id, id)));
 }
 
-export async function keepUnsaved(database: Database, unsaved: UnsavedScan): Promise<void> {
-  await database.write((sql) =>
-    sql
-      .insert(unsavedScans)
-      .values({ id: unsaved.report.id, ...unsaved })
-      .onConflictDoUpdate({ target: unsavedScans.id, set: unsaved }),
-  );
-}
-
-export async function dropUnsaved(database: Database, id: string): Promise<void> {
-  await database.write((sql) => sql.delete(unsavedScans).where(eq(unsavedScans.id, id)));
+/** There is only ever one: the user settles it before the next scan can start. */
+export function keepUnsaved(database: Database, unsaved: UnsavedScan | null): Promise<void> {
+  return database.write(async (sql) => {
+    await sql.delete(unsavedScans);
+    if (unsaved) await sql.insert(unsavedScans).values(unsaved);
+  });
 }
 
 export async function loadUnsaved(database: Database): Promise<UnsavedScan | null> {

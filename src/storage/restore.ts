@@ -8,20 +8,23 @@ import {
   BackupRefused,
   headerSchema,
   lineSchema,
+  MAX_BACKUP_REPORTS,
+  MAX_LINE_CHARS,
 } from './backupFormat';
-import { MAX_BACKUP_REPORTS, MAX_LINE_CHARS } from './backupFormat';
 import type { Database, Sql } from './database';
 import { prepareLogo } from './logo';
 import { insertReports, type LoggedReport } from './reportTables';
 import { profiles, scans } from './schema';
 
 const BATCH = 100;
+const GZIP_MARK = [0x1f, 0x8b];
 /** Small, since a slice may unpack to a thousand times its size. */
 const SLICE_BYTES = 8_192;
 
 type Header = z.infer<typeof headerSchema>;
 
 function* jsonLines(file: Uint8Array): Generator<unknown> {
+  if (GZIP_MARK.some((byte, at) => file[at] !== byte)) throw new BackupRefused('foreign');
   const gunzip = new Inflate({ to: 'string' });
   let text = '';
   let isWhole = false;
@@ -42,8 +45,7 @@ function orRefuse<T>(reason: BackupRefused['reason'], read: () => T): T {
   try {
     return read();
   } catch (error) {
-    const isTooLarge = error instanceof BackupRefused && error.reason === 'too_large';
-    throw isTooLarge ? error : new BackupRefused(reason);
+    throw error instanceof BackupRefused ? error : new BackupRefused(reason);
   }
 }
 

@@ -4,7 +4,8 @@ import type {
   Assessment,
   Band,
   EarlierScan,
-  Finding,
+  MileageFinding,
+  VinFinding,
   OpenPoint,
   TypedFigures,
 } from '../assessment/assessment';
@@ -41,54 +42,56 @@ export const devices = sqliteTable('devices', {
   lastConnectedAt: text().notNull(),
 });
 
-/** One row per scan, so that correcting or deleting one report never touches another. */
+/**
+ * One row per scan, under the scan's id. Every plate, VIN and note stands here and nowhere else,
+ * so that a delete can afford to rewrite all pages that ever held one. See erase.ts.
+ */
 export const vehicles = sqliteTable(
   'vehicles',
   {
     id: text().primaryKey(),
     /** The VIN that the report goes by. */
     vin: text(),
+    readVin: text(),
     typedVin: text(),
     vinChoice: text().$type<Vehicle['vinChoice']>(),
+    /** In the order of the scan's modules. */
+    moduleVins: text({ mode: 'json' }).$type<(string | null)[]>().notNull(),
     plate: text(),
     make: text(),
     model: text(),
     year: integer(),
-    createdAt: text().notNull(),
-  },
-  (table) => [index('vehicles_by_vin').on(table.vin)],
-);
-
-export const scans = sqliteTable(
-  'scans',
-  {
-    id: text().primaryKey(),
-    vehicleId: text()
-      .notNull()
-      .unique()
-      .references(() => vehicles.id, { onDelete: 'cascade' }),
-    deviceId: text().notNull(),
-    deviceName: text().notNull(),
-    startedAt: text().notNull(),
-    finishedAt: text().notNull(),
-    status: text({ enum: ['completed', 'partial'] }).notNull(),
-    score: integer(),
-    band: text().$type<Band>().notNull(),
-    openPoint: text().$type<OpenPoint>(),
-    rulesVersion: integer().notNull(),
-    /** The make that the scan went by, for a report with none typed. */
-    make: text(),
-    dashboardKm: integer(),
-    isDashboardInferred: integer({ mode: 'boolean' }).notNull(),
-    isDemo: integer({ mode: 'boolean' }).notNull(),
-    isRestored: integer({ mode: 'boolean' }).notNull(),
+    notes: text().notNull(),
     /** The plate and VINs, folded. */
     searchText: text().notNull(),
-    notes: text().notNull(),
+    /** The scan's start and band again, so that the list is searched and paged in one index. */
+    createdAt: text().notNull(),
+    band: text().$type<Band>().notNull(),
   },
-  // The list is searched, filtered and paged in this index alone.
-  (table) => [index('scans_listing').on(table.startedAt, table.id, table.band, table.searchText)],
+  (table) => [
+    index('vehicles_by_vin').on(table.vin),
+    index('vehicles_listing').on(table.createdAt, table.id, table.band, table.searchText),
+  ],
 );
+
+export const scans = sqliteTable('scans', {
+  id: text().primaryKey(),
+  deviceId: text().notNull(),
+  deviceName: text().notNull(),
+  startedAt: text().notNull(),
+  finishedAt: text().notNull(),
+  status: text({ enum: ['completed', 'partial'] }).notNull(),
+  score: integer(),
+  band: text().$type<Band>().notNull(),
+  openPoint: text().$type<OpenPoint>(),
+  rulesVersion: integer().notNull(),
+  /** The make that the scan went by, for a report with none typed. */
+  make: text(),
+  dashboardKm: integer(),
+  isDashboardInferred: integer({ mode: 'boolean' }).notNull(),
+  isDemo: integer({ mode: 'boolean' }).notNull(),
+  isRestored: integer({ mode: 'boolean' }).notNull(),
+});
 
 // The inferred type is drizzle's own long column builder.
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type
@@ -101,7 +104,7 @@ const scanId = () =>
 export const scanDetails = sqliteTable('scan_details', {
   scanId: scanId().primaryKey(),
   record: text({ mode: 'json' })
-    .$type<Omit<ScanRecord, 'modules' | 'startedAt' | 'finishedAt'>>()
+    .$type<Omit<ScanRecord, 'vin' | 'modules' | 'startedAt' | 'finishedAt'>>()
     .notNull(),
   typed: text({ mode: 'json' }).$type<TypedFigures>().notNull(),
   earlierScans: text({ mode: 'json' }).$type<EarlierScan[]>().notNull(),
@@ -119,7 +122,6 @@ export const moduleReadings = sqliteTable(
     module: text().$type<ModuleReading['role']>().notNull(),
     status: text().$type<ModuleReading['status']>().notNull(),
     failure: text().$type<ModuleReading['failure']>(),
-    vin: text(),
     /** Each with its raw bytes and km. */
     mileageValues: text({ mode: 'json' }).$type<ModuleReading['values']>().notNull(),
     /** Null: not read. Descriptions are looked up when shown, in the reader's language. */
@@ -134,11 +136,12 @@ export const findings = sqliteTable(
   {
     scanId: scanId(),
     position: integer().notNull(),
-    finding: text({ mode: 'json' }).$type<Finding>().notNull(),
+    finding: text({ mode: 'json' }).$type<MileageFinding | Omit<VinFinding, 'vin'>>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.scanId, table.position] })],
 );
 
+/** Stored with the VINs already masked. */
 export const scanLogs = sqliteTable('scan_logs', {
   scanId: scanId().primaryKey(),
   exchanges: text({ mode: 'json' }).$type<Exchange[]>().notNull(),
@@ -146,7 +149,6 @@ export const scanLogs = sqliteTable('scan_logs', {
 
 /** The scan in progress, kept step by step in case the app is closed. */
 export const unsavedScans = sqliteTable('unsaved_scans', {
-  id: text().primaryKey(),
   report: text({ mode: 'json' }).$type<UnscoredReport>().notNull(),
   log: text({ mode: 'json' }).$type<Exchange[]>().notNull(),
 });

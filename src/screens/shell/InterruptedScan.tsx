@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { vinOf } from '../../report/report';
 import { changeReports, database, useAppStore } from '../../state/appStore';
 import { useLocale } from '../../state/useLocale';
-import { dropUnsaved, loadUnsaved, saveScan, type UnsavedScan } from '../../storage/reports';
+import { keepUnsaved, saveScan, type UnsavedScan } from '../../storage/reports';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/Field';
 import { Sheet } from '../../ui/Sheet';
@@ -18,8 +18,8 @@ export function InterruptedScan(): ReactElement | null {
   const interrupted = useAppStore((state) => state.interrupted);
   const decide = useTask(async (unsaved: UnsavedScan, keeps: boolean) => {
     const { id } = unsaved.report;
-    await (keeps ? changeReports((db) => saveScan(db, unsaved)) : dropUnsaved(database(), id));
-    useAppStore.setState({ interrupted: await loadUnsaved(database()) });
+    await (keeps ? changeReports((db) => saveScan(db, unsaved)) : keepUnsaved(database(), null));
+    useAppStore.setState({ interrupted: null });
     if (!keeps) return;
     toastDone(t('app.scan.saved'));
     navigation.navigate('Report', { id });

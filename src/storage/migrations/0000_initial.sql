@@ -20,7 +20,6 @@ CREATE TABLE `module_readings` (
 	`module` text NOT NULL,
 	`status` text NOT NULL,
 	`failure` text,
-	`vin` text,
 	`mileageValues` text NOT NULL,
 	`troubleCodes` text,
 	`readAt` text NOT NULL,
@@ -58,7 +57,6 @@ CREATE TABLE `scan_logs` (
 --> statement-breakpoint
 CREATE TABLE `scans` (
 	`id` text PRIMARY KEY NOT NULL,
-	`vehicleId` text NOT NULL,
 	`deviceId` text NOT NULL,
 	`deviceName` text NOT NULL,
 	`startedAt` text NOT NULL,
@@ -72,16 +70,10 @@ CREATE TABLE `scans` (
 	`dashboardKm` integer,
 	`isDashboardInferred` integer NOT NULL,
 	`isDemo` integer NOT NULL,
-	`isRestored` integer NOT NULL,
-	`searchText` text NOT NULL,
-	`notes` text NOT NULL,
-	FOREIGN KEY (`vehicleId`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade
+	`isRestored` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `scans_vehicleId_unique` ON `scans` (`vehicleId`);--> statement-breakpoint
-CREATE INDEX `scans_listing` ON `scans` (`startedAt`,`id`,`band`,`searchText`);--> statement-breakpoint
 CREATE TABLE `unsaved_scans` (
-	`id` text PRIMARY KEY NOT NULL,
 	`report` text NOT NULL,
 	`log` text NOT NULL
 );
@@ -89,13 +81,19 @@ CREATE TABLE `unsaved_scans` (
 CREATE TABLE `vehicles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vin` text,
+	`readVin` text,
 	`typedVin` text,
 	`vinChoice` text,
+	`moduleVins` text NOT NULL,
 	`plate` text,
 	`make` text,
 	`model` text,
 	`year` integer,
-	`createdAt` text NOT NULL
+	`notes` text NOT NULL,
+	`searchText` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`band` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `vehicles_by_vin` ON `vehicles` (`vin`);
+CREATE INDEX `vehicles_by_vin` ON `vehicles` (`vin`);--> statement-breakpoint
+CREATE INDEX `vehicles_listing` ON `vehicles` (`createdAt`,`id`,`band`,`searchText`);

@@ -1,0 +1,94 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../../src/screens/App';
+import { findDemo } from '../../src/simulator/demoCars';
+import { SimulatedAdapter } from '../../src/simulator/simulatedAdapter';
+import { useAppStore } from '../../src/state/appStore';
+import { disconnect, useConnectionStore } from '../../src/state/connectionStore';
+import { useScanStore } from '../../src/state/scanStore';
+import { files } from '../fakes/file-system';
+import { shareAsync } from '../fakes/sharing';
+import { disk } from '../fakes/sqlite';
+import { radio } from './fakeRadio';
+
+const PATIENCE = { timeout: 60_000, interval: 500 };
+
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const sees = async (text) => (await screen.findAllByText(text, {}, PATIENCE))[0];
+export const button = (name) => screen.getAllByRole('button', { name }).at(-1);
+export const field = (label) => screen.getByLabelText(label);
+export const type = (label, text) => fireEvent.changeText(field(label), text);
+export const tab = (name) => fireEvent.press(screen.getByRole('tab', { name }));
+
+export async function tap(name) {
+  await screen.findAllByRole('button', { name }, PATIENCE);
+  await fireEvent.press(button(name));
+}
+
+/** Starts the app anew on what the disk holds. */
+export async function launch() {
+  await disconnect();
+  for (const store of [useAppStore, useConnectionStore, useScanStore] as any[])
+    store.setState(store.getInitialState());
+  await render(<App />);
+}
+
+export async function relaunch() {
+  await screen.unmount();
+  await launch();
+}
+
+export function plugIn(name) {
+  const transport = new SimulatedAdapter(findDemo(name).car);
+  radio.nearby = [
+    {
+      device: { id: 'adapter-1', name: 'IOS-Vlink', rssiDbm: -58, looksLikeAdapter: true },
+      transport,
+    },
+  ];
+  return transport;
+}
+
+/** A fresh install. */
+export async function setup({ accept = true, radioState = 'ready' } = {}) {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  jest.clearAllMocks();
+  disk.wipe();
+  files.clear();
+  Object.assign(radio, { state: radioState, nearby: [] });
+  await launch();
+  await sees('I understand');
+  if (!accept) return;
+  await fireEvent.press(screen.getByRole('checkbox'));
+  await tap('Continue');
+  await sees('Disconnected');
+}
+
+export async function pair(name) {
+  const transport = plugIn(name);
+  await tap(/Connect an adapter|Change adapter/);
+  await tap(/IOS-Vlink/);
+  await sees('IOS-Vlink · ELM327 v1.5');
+  return transport;
+}
+
+export async function pickDemo(description) {
+  await tap(/Connect an adapter|Change adapter/);
+  await tap('Try a demo car');
+  await tap(description);
+  await sees('Connected');
+}
+
+export async function scan() {
+  await tap('Start scan');
+  await sees('Mileage by module');
+}
+
+/** Taps, and gives the file that reaches the share sheet. */
+export async function shared(name) {
+  shareAsync.mockClear();
+  await tap(name);
+  for (let tries = 0; tries < 200 && shareAsync.mock.calls.length === 0; tries++) await wait(50);
+  const [uri] = shareAsync.mock.calls[0];
+  return { name: uri.split('/').at(-1), bytes: files.get(uri) };
+}

@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { readPdf } from '../readPdf';
+import { openApp } from './app';
+import { storedText } from './storedBytes';
+
+const check = (name, options, body) =>
+  test(`acceptance check ${name}`, async (context) => {
+    const app = await openApp(options);
+    context.after(app.close);
+    await body(app);
+    assert.deepEqual(app.errors, []);
+  });
+
+check('1: fresh install', {}, async (app) => {
+  await app.tab('reports');
+  await app.sees('No scans yet');
+  assert.ok(await app.button('app.list.startScan').isVisible());
+});
+
+check('2: disclaimer gate', { onboard: false }, async (app) => {
+  await app.button('app.onboarding.continue').click({ force: true });
+  assert.ok(await app.button('app.onboarding.continue').isDisabled());
+  assert.equal(await app.page.getByRole('tab').count(), 0);
+});
+
+check('3: Bluetooth permission', { car: 'golf' }, async (app) => {
+  await app.page.evaluate("bluetooth.chooserError = new DOMException('Blocked', 'SecurityError')");
+  await app.openPairing();
+  await app.tap('app.pairing.choose');
+  await app.tap('app.common.close');
+  await app.sees('Bluetooth permission is needed');
+  await app.tap('app.radio.denied.action');
+  await app.sees('open the site settings');
+  assert.ok(await app.button('app.scan.start').isDisabled());
+});
+
+check('4: consistent vehicle', {}, async (app) => {
+  await app.scanDemo('consistent');
+  const text = await app.screenText();
+  assert.match(text, /100\s+out of 100\s+Consistent\s+No difference found in the modules read/);
+  assert.doesNotMatch(text, /Findings/);
+});
+
+check('5: cluster lower', {}, async (app) => {
+  await app.scanDemo('cluster-lower');
+  const text = await app.screenText();
+  assert.match(
+    text,
+    /\s0\s+out of 100\s+Significant difference\s+The dashboard shows 60,000\skm less than the engine unit/,
+  );
+  assert.match(
+    text,
+    /Possible odometer change[^]+Module replaced or repaired[^]+Module stores mileage at coarse steps/,
+  );
+  assert.doesNotMatch(text, /tamper/i);
+});
+
+check('6: too few readings', {}, async (app) => {
+  await app.scanDemo('cluster-only');
+  assert.match(await app.screenText(), /–\s+out of 100\s+Insufficient data/);
+  assert.equal(await app.page.getByText('not read', { exact: true }).count(), 4);
+});
+
+check('7: link drop', { car: 'golf' }, async (app) => {
+  await app.pair();
+  await app.tap('app.scan.start');
+  await app.page
+    .getByRole('listitem')
+    .filter({ hasText: /Dashboard\s*OK/ })
+    .waitFor();
+  await app.page.evaluate('bluetooth.peripherals[0].leaveRange()');
+  await app.button('app.common.discard').waitFor();
+  await app.tap('app.scan.savePartial');
+  await app.sees('Mileage by module');
+  assert.match(await app.screenText(), /Partial scan/);
+});
+
+check('8: trouble codes', {}, async (app) => {
+  await app.scanDemo('trouble-code');
+  assert.deepEqual((await app.screenText()).match(/^[PCBU]\d\w{3}$/gm), ['P0133']);
+});
+
+check('9: PDF export', {}, async (app) => {
+  await app.tab('profile');
+  await app.field('app.profile.businessName').fill('Yıldız Otomotiv');
+  await app.tab('scan');
+  await app.scanDemo('trouble-code');
+  // Chromium on Linux has no share sheet.
+  await app.page.evaluate(`Object.assign(navigator, {
+    canShare: () => true,
+    share: async ({ files }) => { globalThis.sharedBytes = [...new Uint8Array(await files[0].arrayBuffer())]; },
+  }) && null`);
+  await app.tap('app.detail.exportPdf');
+  await app.page.locator('canvas').waitFor();
+  const [{ text }] = readPdf(
+    Buffer.from(await (await app.page.waitForFunction('globalThis.sharedBytes')).jsonValue()),
+  );
+  for (const part of [
+    'Yıldız Otomotiv',
+    'Dashboard 120,000 km',
+    '100 Consistency score',
+    'P0133',
+    'This is a preliminary screening',
+  ]) {
+    assert.ok(text.includes(part), part);
+  }
+});
+
+check('10: delete all data', {}, async (app) => {
+  await app.pickDemo('civic');
+  for (const plate of ['34 AB 101', '34 AB 102', '34 AB 103']) {
+    await app.scan({ plate });
+    await app.download('app.common.share');
+    await app.tap('app.common.back');
+  }
+  assert.match(storedText(app), /34 AB 103/);
+  await app.tab('profile');
+  await app.tap('app.profile.deleteAll');
+  await app.page.getByRole('dialog').getByRole('textbox').fill('DELETE');
+  await app.tap('app.profile.deleteEverything');
+  await app.sees('All data deleted');
+  await app.tab('reports');
+  await app.sees('No scans yet');
+  assert.doesNotMatch(storedText(app), /34 ?AB ?10|DEM0ZZZZ|%PDF/);
+});
+
+check('11: VIN validation', {}, async (app) => {
+  await app.pickDemo('consistent');
+  await app.field('app.form.vin').fill('WVWZZZ1KZAW12345O');
+  await app.sees('A VIN never has I, O or Q');
+  await app.tap('app.scan.start');
+  await app.tab('reports');
+  await app.sees('No scans yet');
+  assert.doesNotMatch(storedText(app), /WVWZZZ1KZAW/);
+});

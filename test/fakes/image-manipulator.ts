@@ -1,0 +1,20 @@
+import { files } from './file-system';
+
+// It knows only PNG and does not redraw; the browser tests use the real thing.
+
+export const SaveFormat = { PNG: 'png' };
+
+export const ImageManipulator = {
+  manipulate: (uri) => ({
+    resize() {},
+    async renderAsync() {
+      const bytes = files.get(uri) ?? Buffer.from(uri.split(',')[1], 'base64');
+      if (bytes.toString('latin1', 1, 4) !== 'PNG') throw new Error('No image');
+      return {
+        width: bytes.readUInt32BE(16),
+        height: bytes.readUInt32BE(20),
+        saveAsync: async () => ({ base64: bytes.toString('base64') }),
+      };
+    },
+  }),
+};

@@ -1,0 +1,1 @@
+export const printAsync = jest.fn(async (_options) => {});
