@@ -210,11 +210,11 @@ describe('another VIN', () => {
     ]);
   });
 
-  test("names a replaced engine unit, although the scan's VIN came from it", () => {
-    const vins = { cluster: OTHER_VIN, abs: OTHER_VIN, engine: OWN_VIN };
-    expect(brief(run({ cluster: 1000, abs: 1000, engine: 1000 }, { vins }))).toEqual([
-      'different_vin engine',
-    ]);
+  test('is judged by the VIN that the user chose, if a module holds it', () => {
+    const car = { cluster: 1000, engine: 1000 };
+    const chosen = (vins) => brief(run(car, { vins, chosenVin: OTHER_VIN }));
+    expect(chosen({ cluster: OTHER_VIN, engine: OWN_VIN })).toEqual(['different_vin engine']);
+    expect(chosen({ cluster: OWN_VIN, engine: OWN_VIN })).toEqual([]);
   });
 });
 

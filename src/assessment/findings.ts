@@ -1,4 +1,3 @@
-import type { ModuleReading } from '../vehicles/moduleReading';
 import { dashboardOf } from './assessment';
 import type { AssessmentInput, MileageFinding, Reading, Reason, VinFinding } from './assessment';
 
@@ -9,19 +8,11 @@ const REASONS: Reason[] = ['odometer_change', 'module_replaced', 'coarse_steps']
 
 const reasonsLedBy = (first: Reason): Reason[] => [first, ...REASONS.filter((r) => r !== first)];
 
-/** The car's own VIN. A replaced engine unit reports its donor's, so others may outvote it. */
-function ownVin({ modules, readVin, chosenVin }: AssessmentInput): string | null {
-  const holders = (vin: string | null): ModuleReading[] =>
-    modules.filter((module) => vin !== null && module.vin === vin);
-  if (chosenVin !== readVin && holders(chosenVin).length > 0) return chosenVin;
-  const clusterVin = modules.find(({ role }) => role === 'cluster')?.vin ?? null;
-  if (holders(clusterVin).length > Math.max(1, holders(readVin).length)) return clusterVin;
-  return readVin ?? modules.find(({ vin }) => vin)?.vin ?? null;
-}
-
 export function findDifferentVins(input: AssessmentInput): VinFinding[] {
-  const own = ownVin(input);
-  return input.modules.flatMap(({ id, role, vin }) =>
+  const { modules, readVin, chosenVin } = input;
+  // A typed VIN that no module holds is more likely a slip than a car made of other cars' parts.
+  const own = chosenVin && modules.some(({ vin }) => vin === chosenVin) ? chosenVin : readVin;
+  return modules.flatMap(({ id, role, vin }) =>
     vin && vin !== own
       ? [
           {

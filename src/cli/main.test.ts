@@ -142,6 +142,11 @@ test.each([
   [['--demo', 'golf', '--pdf', file('missing/a.pdf')], 'cannot_write', /Could not write/],
   [['--replay', file('absent.json')], 'bad_file', /Could not read/],
   [['--replay', file('list.json', '[1]')], 'bad_file', /neither a scan log/],
+  [
+    ['--replay', file('steering.json', '{"730:22F1A0":"62F1A001D4C0"}')],
+    'bad_file',
+    /neither a scan log/,
+  ],
   [['--replay', file('big.json', ' '.repeat(5_000_001))], 'bad_file', /larger than the limit/],
   [
     ['--replay', file('same.json', '{}'), '--record', file('same.json')],

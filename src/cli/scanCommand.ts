@@ -94,7 +94,7 @@ export async function runScanCommand(flags: ScanFlags): Promise<void> {
     ? source.clock.run(scanning)
     : scanning);
   if (outcome.kind === 'cancelled') throw new CliError('cancelled', t('terminal.cancelled'));
-  if (flags.record && outcome.log.length > 0) {
+  if (flags.record !== undefined && outcome.log.length > 0) {
     const header =
       outcome.kind === 'finished' ? outcome.record : { make: null, family: null, firmware: null };
     writeOutput(flags.record, writeScanLog(header, source.isDemo, outcome.log), locale);
@@ -128,15 +128,16 @@ export async function runScanCommand(flags: ScanFlags): Promise<void> {
     locale,
   );
   const view = viewOf(report, locale, flags.unit);
-  history?.add(report);
-  if (flags.shareLog) {
+  // A log carries no date, so it cannot take a place in the history.
+  if (!isRestored) history?.add(report);
+  if (flags.shareLog !== undefined) {
     writeOutput(
       flags.shareLog,
       writeScanLog(report.scan, isDemo, maskedLog(report, outcome.log)),
       locale,
     );
   }
-  if (flags.pdf) {
+  if (flags.pdf !== undefined) {
     const { makePdf } = await import('../report/pdf/makePdf');
     writeOutput(flags.pdf, await makePdf(view, letterhead, locale), locale);
   }

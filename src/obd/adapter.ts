@@ -39,6 +39,8 @@ export interface Transmission {
   timerMs: number;
   /** Ends the adapter's wait after this many replies. */
   replyCount?: number;
+  /** Whoever is asked has been heard before. */
+  isPresent?: boolean;
 }
 
 export type Outcome =
@@ -61,10 +63,16 @@ export class Adapter {
   /** Null while the adapter must be reset before use. */
   private settings: Settings | null = null;
   private echoIsOff = false;
+  /** Some clones say OK to clearing the filter, and keep it. */
+  private isFilterInDoubt = false;
 
   constructor(transport: Transport, { clock = systemClock }: { clock?: Clock } = {}) {
     this.clock = clock;
     this.link = new Link(transport, clock);
+  }
+
+  get lacksFlowControl(): boolean {
+    return [...this.missingCommands].some((name) => name.startsWith('ATFC'));
   }
 
   /** Connects, and makes sure that an adapter is listening. */
@@ -85,7 +93,7 @@ export class Adapter {
 
   /** An adapter without ATTP has saved the protocols that we set. Other apps expect a search. */
   async restoreSearch(): Promise<void> {
-    if (!this.missingCommands.has('ATTP')) return;
+    if (!this.missingCommands.has('ATTP*')) return;
     this.forgetSettings();
     await this.query(protocolCommand(PROTOCOL.search), () => true);
   }
@@ -117,7 +125,10 @@ export class Adapter {
       answers.length === 0 &&
       exchange.reply.includes('SEARCHING');
     const restarted = lostProtocol || this.showsRestart(reply);
-    if (restarted || isEmpty || error?.kind === 'stopped') return this.lostStep('upset');
+    if (answers.length > 0) this.isFilterInDoubt = false;
+    const mayBeDeaf = this.isFilterInDoubt && transmission.isPresent;
+    if (restarted || mayBeDeaf || isEmpty || error?.kind === 'stopped')
+      return this.lostStep('upset');
     return { kind: 'reply', reply, elapsedMs: exchange.ms };
   }
 
@@ -149,6 +160,7 @@ export class Adapter {
       if (command === undefined || command === current[name]) continue;
       if ((await this.setOrSubstitute(command)) || !ESSENTIAL.includes(name)) {
         current[name] = command;
+        if (name === 'filter') this.isFilterInDoubt = command === AFTER_RESET.filter;
       } else if (command === AFTER_RESET[name]) {
         this.forgetSettings();
         return this.prepare(target, carProtocol, timerMs);
@@ -159,6 +171,7 @@ export class Adapter {
 
   private async reset(): Promise<Settings> {
     this.echoIsOff = false;
+    this.isFilterInDoubt = false;
     const isBanner = (text: string): boolean => !/^(STOPPED|NO DATA|[0-9A-F ]+)$/.test(text);
     if ((await this.query('ATWS', isBanner)) === null) await this.query('ATZ', isBanner);
     await this.set('ATE0');
@@ -179,7 +192,8 @@ export class Adapter {
   }
 
   private async set(command: string): Promise<boolean> {
-    const name = /^AT(CRA|CEA|FCS[HDM]|TP|SH|CP|CF|CM)(?=.)/.exec(command)?.[0] ?? command;
+    // A clone may know ATCRA7E8 and not a bare ATCRA, so the two go by different names.
+    const name = command.replace(/^(AT(?:CRA|CEA|FCS[HDM]|TP|SH|CP|CF|CM)).+/, '$1*');
     if (this.missingCommands.has(name)) return false;
     const reply = await this.command(command, ({ lines, ...reply }) => {
       if (this.showsRestart(reply)) throw new Restarted();

@@ -72,6 +72,7 @@ export class ModuleChannel {
       target: this.address,
       request,
       attempts,
+      isPresent: this.isPresent || this.isFast !== null,
       isAnswered: (heard) => heard.some(isFinal),
     });
     if (!atOnce) this.mayOweAnswer = true;

@@ -1,8 +1,14 @@
 import { dataBySender, positives, type Answer } from './answers';
 import { readUint } from './hex';
 import { readSupportedPids, supportOf } from './liveData';
-import { SLOW_ROUND_TRIP_MS, TIMER_MS, type Heard, type Requester } from './requester';
-import { REQUEST } from './requests';
+import {
+  SLOW_ROUND_TRIP_MS,
+  TIMER_MS,
+  type Attempt,
+  type Heard,
+  type Requester,
+} from './requester';
+import { BITMAP_REQUESTS, REQUEST } from './requests';
 import { busOf, isEngineId, PROTOCOL, type BusKind } from './target';
 
 interface Responder {
@@ -14,9 +20,13 @@ interface Responder {
 
 /** Nearly every car since 2008 uses one of these, and a wrong try costs a tenth of a search. */
 const LIKELY_PROTOCOLS = [PROTOCOL.can11, PROTOCOL.can29];
-const EVERY_MODULE_ANSWERS: string[] = [REQUEST.storedCodes, REQUEST.pendingCodes];
 /** Others may answer too, but nothing is gained by waiting for them. */
-const ENGINE_ANSWERS: string[] = [REQUEST.vin, REQUEST.warningLamp, REQUEST.speed, '0917'];
+const ENGINE_ANSWERS: string[] = [
+  REQUEST.vin,
+  REQUEST.warningLamp,
+  REQUEST.speed,
+  REQUEST.lifetimeDistance,
+];
 const MAX_REPLY_COUNT = 15;
 const SEARCH_ROUNDS = 3;
 
@@ -25,6 +35,10 @@ const sendersOf = (answers: Answer[]): Set<string> =>
 
 const bitmapSenders = (answers: Answer[]): Set<string> =>
   sendersOf(positives(answers).filter(({ data }) => readSupportedPids(data)));
+
+function supportFor({ supported }: Responder, request: string): 'yes' | 'no' | 'maybe' {
+  return request.startsWith('01') ? supportOf(supported, readUint(request, 1)) : 'maybe';
+}
 
 /** The modules that answer standard OBD broadcasts, and how long each is worth waiting for. */
 export class ObdBus {
@@ -79,41 +93,78 @@ export class ObdBus {
     return bitmapSenders((await this.askBitmaps(REQUEST.supportedPids, 2)).answers).size > 0;
   }
 
+  async broadcast(request: string): Promise<Answer[]> {
+    return (await this.hear(request)).answers;
+  }
+
   /**
    * Waits as long as the slowest module that may answer, and asks once more if one was not heard,
    * since a lost frame looks just like silence.
    */
-  async broadcast(request: string): Promise<Answer[]> {
-    const { engineId, requester } = this;
-    const support = ({ id, supported }: Responder): 'yes' | 'no' | 'maybe' => {
-      if (engineId && id !== engineId && ENGINE_ANSWERS.includes(request)) return 'no';
-      if (request.startsWith('01')) return supportOf(supported, readUint(request, 1));
-      return EVERY_MODULE_ANSWERS.includes(request) ? 'yes' : 'maybe';
-    };
-    const awaited = this.responders.filter((responder) => support(responder) !== 'no');
-    const isPatient =
-      awaited.some(({ isFast }) => !isFast) || this.responders.every(({ isFast }) => !isFast);
-    const isOwed = awaited.some((responder) => support(responder) === 'yes');
-    const timerMs = (isLong: boolean): number => (isLong ? TIMER_MS.long : TIMER_MS.short);
+  async hear(request: string): Promise<Heard> {
+    const awaited = this.responders.filter((responder) => this.isAwaited(responder, request));
+    const first = await this.askAll(request, this.firstAttempt(request, awaited), awaited);
+    const unheard = awaited.filter(({ id }) => !sendersOf(first.answers).has(id));
+    const page = BITMAP_REQUESTS[request];
+    const isInDoubt =
+      page !== undefined && unheard.some((each) => supportFor(each, request) === 'maybe');
+    const owing = isInDoubt ? await this.thoseListing(request, page, unheard) : unheard;
+    if (owing.length === 0) return first;
 
-    // The count covers every module, listed or not, so that it hides none. An adapter that counts
-    // frames could still hide one behind another's long reply.
-    const count = this.responders.length;
-    const isCountSafe =
-      request.startsWith('01') || (count === 1 && !requester.countCutsLongReplies);
-    const usesCount = requester.countWorks && isCountSafe && count <= MAX_REPLY_COUNT;
+    const isOptional = request === REQUEST.permanentCodes && owing.every(({ isFast }) => isFast);
+    const second = await this.askAll(
+      request,
+      { timerMs: isOptional ? TIMER_MS.short : TIMER_MS.long },
+      owing,
+    );
+    if (!isOptional) this.learnFrom(second.elapsedMs, awaited);
+    return { ...second, answers: [...first.answers, ...second.answers] };
+  }
 
-    const { answers, atOnce, elapsedMs } = await requester.ask({
+  private isAwaited(responder: Responder, request: string): boolean {
+    const { engineId } = this;
+    if (engineId && responder.id !== engineId && ENGINE_ANSWERS.includes(request)) return false;
+    return supportFor(responder, request) !== 'no';
+  }
+
+  private firstAttempt(request: string, awaited: Responder[]): Attempt {
+    const { responders, requester } = this;
+    const waitsForSlow = awaited.some(({ isFast }) => !isFast);
+    const timerMs =
+      waitsForSlow || responders.every(({ isFast }) => !isFast) ? TIMER_MS.long : TIMER_MS.short;
+    // A count that covers every module hides none. A slow module answers last, so then it need
+    // cover only the likely ones: if another uses it up, the slow one is missed and asked again.
+    const isPid = request.startsWith('01');
+    const likely = isPid
+      ? responders.filter((each) => supportFor(each, request) !== 'no')
+      : awaited;
+    const count = (waitsForSlow ? likely : responders).length;
+    const usesCount = requester.countWorks && (isPid || !requester.countCutsLongReplies);
+    return { timerMs, replyCount: usesCount && count <= MAX_REPLY_COUNT ? count : undefined };
+  }
+
+  private askAll(request: string, attempt: Attempt, awaited: Responder[]): Promise<Heard> {
+    return this.requester.ask({
       target: 'broadcast',
       request,
-      attempts: [
-        { timerMs: timerMs(isPatient), replyCount: usesCount ? count : undefined },
-        { timerMs: timerMs(isPatient || isOwed) },
-      ],
+      attempts: [attempt],
+      isPresent: true,
       isAnswered: (heard) => awaited.every(({ id }) => sendersOf(heard).has(id)),
     });
-    if (!atOnce && isOwed) this.learnFrom(elapsedMs, awaited);
-    return answers;
+  }
+
+  /** Its bitmap tells a module that lacks a PID from one that is slow on it or was not heard. */
+  private async thoseListing(
+    request: string,
+    page: string,
+    unheard: Responder[],
+  ): Promise<Responder[]> {
+    const { answers } = await this.askAll(page, this.firstAttempt(page, unheard), unheard);
+    const place = readUint(request, 1) - readUint(page, 1);
+    const listing = positives(answers).filter(({ data }) =>
+      readSupportedPids(data)?.pids.includes(place),
+    );
+    return unheard.filter(({ id }) => sendersOf(listing).has(id));
   }
 
   /** An answer that came late can make a slow module look fast; a patient broadcast shows it. */

@@ -29,6 +29,8 @@ export interface Question {
   /** Tried in turn while the answers fall short. A fault does not use one up. */
   attempts: Attempt[];
   isAnswered(answers: Answer[]): boolean;
+  /** Whoever is asked has been heard before. */
+  isPresent?: boolean;
   /** For a probe whose failure is itself the result. */
   tolerateFaults?: boolean;
 }
@@ -95,7 +97,15 @@ export class Requester {
       if (attempt.replyCount && reply?.fragments.length) this.countCutsLongReplies = true;
       else if (attempt.replyCount && !isWaiting && !reply?.answers.length) countFailed = true;
 
-      if (heard.failure === 'unreachable' || (heard.failure && question.tolerateFaults)) break;
+      // Without flow control of our own, a long reply stops at its first frame every time.
+      const isHopeless =
+        this.adapter.lacksFlowControl && reply?.fragments.length && !attempt.replyCount;
+      if (
+        isHopeless ||
+        heard.failure === 'unreachable' ||
+        (heard.failure && question.tolerateFaults)
+      )
+        break;
       if (!heard.failure && !isWaiting) continue;
       faults.push(heard.failure);
       const repeats = faults.filter((failure) => failure === heard.failure).length;
@@ -141,10 +151,10 @@ export class Requester {
     return { timerMs: Math.max(failed.timerMs, TIMER_MS.long) };
   }
 
-  private transmit({ target, request }: Question, attempt: Attempt): Promise<Outcome> {
+  private transmit({ target, request, isPresent }: Question, attempt: Attempt): Promise<Outcome> {
     const { permit, protocol: carProtocol } = this;
     return this.survivingDrops(() =>
-      this.adapter.transmit({ target, request, permit, carProtocol, ...attempt }),
+      this.adapter.transmit({ target, request, isPresent, permit, carProtocol, ...attempt }),
     );
   }
 }

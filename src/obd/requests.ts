@@ -6,6 +6,7 @@ export const REQUEST = {
   speed: '010D',
   distanceSinceCleared: '0131',
   vin: '0902',
+  lifetimeDistance: '0917',
   storedCodes: '03',
   pendingCodes: '07',
   permanentCodes: '0A',
@@ -18,3 +19,10 @@ export const REQUEST = {
 export function faultRecordRequest(codeHex: string): string {
   return `1906${codeHex}FF`;
 }
+
+/** For the optional mileage PIDs, the bitmap that says whether a module has them. */
+export const BITMAP_REQUESTS: Record<string, string> = {
+  '0131': '0120',
+  '01A6': '01A0',
+  '0917': '0900',
+};

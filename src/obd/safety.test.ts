@@ -39,6 +39,9 @@ test("no scan, with or without a fault, puts a request on the bus that its famil
   const BROADCASTS = [
     '0100',
     '010020',
+    '0120',
+    '01A0',
+    '0900',
     '0101',
     '010D',
     '0131',

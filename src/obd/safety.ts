@@ -1,4 +1,4 @@
-import { REQUEST } from './requests';
+import { BITMAP_REQUESTS, REQUEST } from './requests';
 import type { ModuleAddress, Target } from './target';
 
 // Every rule that keeps a scan from harming a car. `Adapter.transmit`, the one function that
@@ -10,7 +10,7 @@ const READ_SERVICES = ['01', '03', '07', '09', '0A', '19', '1A', '21', '22'];
 // Nissan, Toyota, Hyundai, Fiat and Honda, BMW.
 const STEERING_MODULES = ['712', '730', '742', '7A1', '7D4', '18DA30F1', '6F1+30'];
 
-const STANDARD_REQUESTS: string[] = Object.values(REQUEST);
+const STANDARD_REQUESTS: string[] = [REQUEST, BITMAP_REQUESTS].flatMap(Object.values<string>);
 const FAULT_RECORD_REQUEST = /^1906[0-9A-F]{6}FF$/;
 
 /** What the profile of the car being scanned lists. */

@@ -7,6 +7,7 @@ import { REQUEST } from '../obd/requests';
 import { isStandingStill } from '../obd/safety';
 import { standardAddress } from '../obd/target';
 import { joinVinLines, readVin } from '../obd/vin';
+import type { ModuleReading } from '../vehicles/moduleReading';
 import { runSession, Stopped, type Session, type SessionOptions, type StopReason } from './session';
 
 export interface VinAnswer {
@@ -16,8 +17,10 @@ export interface VinAnswer {
 
 export async function checkIgnition({ bus }: Session): Promise<void> {
   if (!(await bus.wake())) throw new Stopped('ignition_off');
-  const answers = positives(await bus.broadcast(REQUEST.speed));
-  if (!isStandingStill(answers.flatMap(({ data }) => readSpeedKmh(data) ?? []))) {
+  const { answers, failure } = await bus.hear(REQUEST.speed);
+  // A car that reports no speed may be scanned, but not one whose speed could not be made out.
+  if (failure === 'garbled' || failure === 'endless') throw new Stopped('adapter_fault');
+  if (!isStandingStill(positives(answers).flatMap(({ data }) => readSpeedKmh(data) ?? []))) {
     throw new Stopped('vehicle_moving');
   }
 }
@@ -45,6 +48,15 @@ export async function readCarVin(session: Session): Promise<VinAnswer | null> {
   const answer = await channel.ask(REQUEST.moduleVin, { mayBeLong: true });
   const vin = answer.kind === 'positive' ? readVin(answer.data) : null;
   return vin ? { vin, sender: engine.replyId } : null;
+}
+
+/** A second-hand engine unit reports its donor's VIN, so the cluster and another may outvote it. */
+export function carVinOf(modules: ModuleReading[], engineVin: string | null): string | null {
+  const holders = (vin: string | null): number =>
+    modules.filter((module) => vin && module.vin === vin).length;
+  const clusterVin = modules.find(({ role }) => role === 'cluster')?.vin ?? null;
+  if (holders(clusterVin) > Math.max(1, holders(engineVin))) return clusterVin;
+  return engineVin ?? modules.find(({ vin }) => vin)?.vin ?? null;
 }
 
 /** The "Read VIN" button: the first two steps of a scan. */

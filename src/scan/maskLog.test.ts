@@ -1,4 +1,5 @@
 import { textToHex } from '../obd/hex';
+import { writeFrames } from '../obd/writeFrames';
 import { PASSING_FAULTS } from '../simulator/faults';
 import { ReplayAdapter } from '../simulator/replay';
 import { factsOf } from '../simulator/testing/faultTrials';
@@ -67,6 +68,19 @@ test.each([
     }
   }
 });
+
+test.each(['00000000000739184', 'XXXXXXXXXKE739184', '739184'])(
+  'masks the partial VIN %s',
+  (text) => {
+    const reply = writeFrames(
+      { sender: '77E', payload: `62F190${textToHex(text)}` },
+      { bus: 'can11', extendedAddress: false },
+    ).join('\r');
+    expect(
+      maskLog([{ send: '22F1901', reply: `${reply}\r\r>`, ms: 100 }], [])[0].reply,
+    ).not.toMatch(/3733|3931|3834/);
+  },
+);
 
 test("masks a serial that a maker's own record repeats", () => {
   const exchange = {

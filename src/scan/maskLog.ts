@@ -4,7 +4,7 @@ import { byteLength, hexToText, readUint, sliceBytes, textToHex } from '../obd/h
 import type { Exchange } from '../obd/link';
 import { readReplyText } from '../obd/replyText';
 import { REQUEST } from '../obd/requests';
-import { isVin, readVin, readVinText } from '../obd/vin';
+import { readVin, readVinText } from '../obd/vin';
 import { writeFrames } from '../obd/writeFrames';
 
 // A VIN travels as hex, cut across frames, and a late or broken frame of it may sit in any reply.
@@ -40,9 +40,7 @@ class Serials {
 
 function maskVinField(data: string, serials: Serials): string {
   const text = readVinText(data);
-  const isWhole = isVin(text.toUpperCase());
-  if (isWhole && !readVin(data)) return data;
-  const masked = isWhole
+  const masked = readVin(data)
     ? text.slice(0, KEPT_CHARACTERS) + serials.standInFor(text.slice(KEPT_CHARACTERS).toUpperCase())
     : text.replace(/[A-Za-z0-9]/g, '0');
   return textToHex(hexToText(data).replace(text, () => masked));

@@ -74,18 +74,24 @@ export class ModuleVisit {
 
   private knocks(): [request: string, isPatient: boolean][] {
     const { known, context } = this;
-    const mileage = [...known.requests.keys()];
+    const [first = REQUEST.moduleVin, ...rest] = known.requests.keys();
+    // Nearly every module knows the VIN request, whatever else it ignores.
+    const usual = [...new Set([first, REQUEST.moduleVin, ...rest, REQUEST.moduleCodes])];
     // A second address for a unit that has already answered at its first is seldom in use.
-    const isFoundElsewhere = context.notebook
-      .readings()
-      .some(({ role, values }) => role === known.role && values.some((v) => !v.isStandard));
-    if (!known.isUsual && isFoundElsewhere && known.role !== 'other') {
-      return mileage.map((request) => [request, false]);
-    }
-    const requests = known.isUsual
-      ? [...mileage, REQUEST.moduleVin, REQUEST.moduleCodes]
-      : [...mileage, ...(mileage.length < PATIENT_KNOCKS ? mileage : [])];
-    return requests.map((request, index) => [request, index < PATIENT_KNOCKS]);
+    const isSpare =
+      !known.isUsual &&
+      known.role !== 'other' &&
+      context.notebook
+        .readings()
+        .some(({ role, values }) => role === known.role && values.some((v) => !v.isStandard));
+    const requests = known.isUsual ? usual : [first, ...(isSpare ? [] : [first]), ...rest];
+    const patientKnocks = isSpare ? 1 : PATIENT_KNOCKS;
+    // With no count digit, even an answered knock waits out its timer, so a quick one goes first.
+    const quick: [string, boolean][] = context.requester.countWorks ? [] : [[first, false]];
+    return [
+      ...quick,
+      ...requests.map((request, index): [string, boolean] => [request, index < patientKnocks]),
+    ];
   }
 
   private optionsFor(request: string): AskOptions {

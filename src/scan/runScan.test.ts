@@ -1,6 +1,7 @@
 import { buildCar } from '../simulator/buildCar';
 import { findDemo } from '../simulator/demoCars';
 import { carFromScript } from '../simulator/script';
+import { factsOf } from '../simulator/testing/faultTrials';
 import { scanSimulated } from '../simulator/testing/scanSimulated';
 import { readVinOnly } from './identify';
 
@@ -200,6 +201,46 @@ test('asks for the stamps of at most ten faults per module', async () => {
   );
   expect([abs.codes.length, abs.values.length]).toEqual([14, 10]);
 });
+
+test("a second-hand engine unit does not give the report its donor's VIN", async () => {
+  const scan = await scanSimulated(
+    ford({ cluster: {}, abs: {}, engine: { vin: 'WF0DEM0ZZZZ900023' } }),
+  );
+  expect([scan.record.vin, scan.assessment.findings]).toMatchObject([
+    FORD,
+    [{ type: 'different_vin', role: 'engine' }],
+  ]);
+});
+
+test('finds a slow module that answers only its last mileage request and its VIN', async () => {
+  const abs = { km: 190_000, isSlow: true, ignoresUnknown: true };
+  const car = buildCar({
+    vin: 'WVWDEM0ZZZZ900011',
+    modules: { cluster: { km: 150_000 }, engine: {}, abs },
+  });
+  expect(types(await scanSimulated({ car }))).toEqual(['cluster_lower']);
+});
+
+test('does not start while the speed cannot be made out', async () => {
+  const faults = Array.from({ length: 12 }, () => ({
+    kind: 'buffer_full',
+    atCommand: 13,
+    where: 0.2,
+  }));
+  expect(await scanSimulated('moving', { faults })).toMatchObject({
+    kind: 'failed',
+    error: 'adapter_fault',
+  });
+});
+
+test.each([{ lacks: ['ATCRA$', 'ATCF', 'ATAR'] }, { keepsFilter: true }])(
+  'reads every module through a clone with %j',
+  async (quirks) => {
+    expect(factsOf((await scanSimulated('faults', { quirks })).record)).toEqual(
+      factsOf((await scanSimulated('faults')).record),
+    );
+  },
+);
 
 test('names a clone that sends only two bytes, and no good adapter', async () => {
   expect((await scanSimulated('clone')).record.sendsLongRequests).toBe(false);

@@ -4,7 +4,7 @@ import type { ModuleAnswer } from '../obd/moduleChannel';
 import { familyOf, identifyMake, type Make } from '../vehicles/makes';
 import type { Family } from '../vehicles/profileSchema';
 import { confirmValues, withholdUnconfirmed } from './confirm';
-import { checkIgnition, readCarVin, type VinAnswer } from './identify';
+import { carVinOf, checkIgnition, readCarVin, type VinAnswer } from './identify';
 import { ModuleVisit } from './moduleVisit';
 import { Notebook } from './notebook';
 import { planFor, type Plan } from './plan';
@@ -97,7 +97,7 @@ export class Scan {
       firmware: this.adapter.firmware,
       protocol: this.session.requester.protocol,
       sendsLongRequests: this.sendsLongRequests(),
-      vin: this.vin?.vin ?? modules.find(({ vin }) => vin)?.vin ?? null,
+      vin: carVinOf(modules, this.vin?.vin ?? null),
       make: this.make,
       family: this.family?.key ?? null,
       modules,

@@ -6,7 +6,12 @@ import { isEngineId } from '../obd/target';
 import { readStandardCodes, type TroubleCode } from '../obd/troubleCodes';
 import { decodeMileage } from '../vehicles/decode';
 import type { MileageValue, ModuleReading } from '../vehicles/moduleReading';
-import { groupByRequest, standardRows, type KnownModule } from '../vehicles/profiles';
+import {
+  groupByRequest,
+  isKnownReplyId,
+  standardRows,
+  type KnownModule,
+} from '../vehicles/profiles';
 import type { Layout, ModuleRole } from '../vehicles/profileSchema';
 import type { Notebook } from './notebook';
 
@@ -85,7 +90,9 @@ export class StandardServices {
   private roleOf(sender: string): ModuleRole {
     const named = this.known.find(({ address }) => address.replyId === sender);
     if (named) return named.role;
-    const isLone = sender === this.loneSender && this.bus.engineId === null;
+    // Beside a known engine, an id that some make gives its gearbox is not a second one.
+    const isNamedElsewhere = this.bus.engineId !== null && isKnownReplyId(sender);
+    const isLone = sender === this.loneSender && !isNamedElsewhere;
     return isEngineId(sender) || isLone ? 'engine' : 'other';
   }
 

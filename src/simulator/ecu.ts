@@ -6,9 +6,9 @@ const NOT_SUPPORTED = '11';
 const WRONG_LENGTH = '13';
 const OUT_OF_RANGE = '31';
 
-function bitmapPage({ answers }: SimulatedModule, page: number): string | null {
+function bitmapPage({ answers }: SimulatedModule, service: string, page: number): string | null {
   const pids = Object.keys(answers)
-    .filter((request) => request.startsWith('01'))
+    .filter((request) => request.startsWith(service))
     .map((request) => readUint(request, 1));
   if (page > 0 && !pids.some((pid) => pid > page)) return null;
   const isListed = (pid: number): boolean =>
@@ -24,9 +24,13 @@ export function respond(module: SimulatedModule, request: string, isBroadcast: b
 
   const service = sliceBytes(request, 0, 1);
   const parameters = splitBytes(sliceBytes(request, 1)).map((byte) => readUint(byte));
-  if (module.isObd && service === '01' && parameters.every((pid) => pid % PAGE_SIZE === 0)) {
-    const pages = parameters.flatMap((page) => bitmapPage(module, page) ?? []);
-    return pages.length > 0 ? [`41${pages.join('')}`] : [];
+  if (
+    module.isObd &&
+    ['01', '09'].includes(service) &&
+    parameters.every((pid) => pid % PAGE_SIZE === 0)
+  ) {
+    const pages = parameters.flatMap((page) => bitmapPage(module, service, page) ?? []);
+    return pages.length > 0 ? [`4${service.charAt(1)}${pages.join('')}`] : [];
   }
   if (isBroadcast || module.ignoresUnknown) return [];
 

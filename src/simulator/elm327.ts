@@ -8,11 +8,13 @@ import { TIMING } from './timing';
 
 /** Ways in which cheap clones differ from the real chip. */
 export interface Quirks {
-  /** Commands that begin with one of these get a question mark. */
+  /** Commands that begin with one of these patterns get a question mark. */
   lacks?: string[];
   countDigit?: 'no_data' | 'refused' | 'ignored' | 'counts_frames';
   twoByteRequests?: boolean;
   echoStaysOn?: boolean;
+  /** It says OK to clearing the filter, and does not. */
+  keepsFilter?: boolean;
 }
 
 export interface Printout {
@@ -58,7 +60,7 @@ export class Elm327 {
   }
 
   run(command: string): Printout {
-    if (this.quirks.lacks?.some((lacking) => command.startsWith(lacking)))
+    if (this.quirks.lacks?.some((lacking) => new RegExp(`^${lacking}`).test(command)))
       return { lines: ['?'], busyMs: 0 };
     if (command.startsWith('AT')) return this.runAtCommand(command);
     return /^[0-9A-F]{2,15}$/.test(command)
@@ -78,7 +80,8 @@ export class Elm327 {
     const protocol = settings.protocol || `A${settings.foundProtocol ?? 0}`;
     const told = { ATI: BANNER, ATDPN: `${protocol}` }[command];
     if (told) return { lines: [told], busyMs: 0 };
-    const isAccepted = applySetting(settings, command);
+    const isIgnored = this.quirks.keepsFilter && /^AT(CRA|AR)$/.test(command);
+    const isAccepted = isIgnored || applySetting(settings, command);
     if (isAccepted && command.startsWith('ATSP')) this.savedProtocol = settings.protocol;
     return { lines: [isAccepted ? 'OK' : '?'], busyMs: 0 };
   }

@@ -62,7 +62,8 @@ export class ReplayAdapter implements Transport {
     if (exchange.end === 'timeout' || exchange.end === 'overflow') return;
     this.cancelReply = this.clock.after(exchange.ms, () => {
       if (exchange.end !== 'link_lost') return this.listener?.onData(exchange.reply);
-      this.isGone = exchange === this.log.exchanges.at(-1);
+      const later = this.log.exchanges.slice(this.log.exchanges.indexOf(exchange) + 1);
+      this.isGone = later.every(({ send }) => send === 'ATI');
       this.listener?.onClose();
     });
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isSteeringModule } from '../obd/safety';
 import { PROTOCOL, type ModuleAddress } from '../obd/target';
 import { families, modulesOf } from '../vehicles/profiles';
 import { familySchema, type Family, type ModuleRole } from '../vehicles/profileSchema';
@@ -12,7 +13,12 @@ const cleanHex = z.string().transform((text) => text.replace(/\s/g, '').toUpperC
 
 /** `{"7E0:22F1A0": "62F1A001D4C0", "03": "430133000000"}`; a key with no header is a broadcast. */
 export const scriptSchema = z.record(
-  cleanHex.pipe(z.string().regex(/^([0-9A-F]{3}:|[0-9A-F]{8}:)?([0-9A-F]{2}){1,7}$/)),
+  cleanHex.pipe(
+    z
+      .string()
+      .regex(/^([0-7][0-9A-E][0-9A-F]:|[01][0-9A-F]{7}:)?([0-9A-F]{2}){1,7}$/)
+      .refine((key) => !isSteeringModule({ requestHeader: key.split(':')[0] ?? '', replyId: '' })),
+  ),
   cleanHex.pipe(z.string().regex(/^(([0-9A-F]{2}){1,4095}|NODATA)$/)),
 );
 export type Script = z.infer<typeof scriptSchema>;
@@ -21,7 +27,10 @@ function moduleAt(requestHeader: string): { role: ModuleRole; address: ModuleAdd
   const known = families
     .flatMap(modulesOf)
     .find(({ address }) => address.requestHeader === requestHeader && !address.extendedAddress);
-  const replyId = (parseInt(requestHeader, 16) + 8).toString(16).toUpperCase();
+  const replyId = (parseInt(requestHeader, 16) + 8)
+    .toString(16)
+    .toUpperCase()
+    .padStart(requestHeader.length, '0');
   return known ?? { role: 'other', address: { requestHeader, replyId } };
 }
 

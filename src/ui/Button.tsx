@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
-  primary: { minHeight: 54 },
+  primary: { minHeight: 54, paddingHorizontal: 20 },
   iconButton: { alignItems: 'center' },
   linkRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

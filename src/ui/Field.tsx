@@ -14,8 +14,8 @@ export interface FieldProps extends TextInputProps {
   icon?: Glyph;
   hint?: string;
   error?: string | null;
-  /** Sits inside the field, at its end. */
-  accessory?: ReactElement;
+  /** For a field too narrow for its error, which its row then shows. */
+  hidesError?: boolean;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
@@ -36,7 +36,7 @@ export function Field({
   icon,
   hint,
   error,
-  accessory,
+  hidesError,
   onBlur,
   ...input
 }: FieldProps): ReactElement {
@@ -75,9 +75,8 @@ export function Field({
           }}
           style={[styles.input, { color: palette.text }, input.multiline && styles.multiline]}
         />
-        {accessory}
       </View>
-      {error ? (
+      {error && !hidesError ? (
         <ErrorText>{error}</ErrorText>
       ) : (
         hint && (

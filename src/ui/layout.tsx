@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { PixelRatio, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Text } from './Text';
 import { OnPanel, RADIUS, usePalette } from './theme';
@@ -42,7 +42,9 @@ export function Fill({
   style,
   ...rest
 }: GroupProps & { basis?: number }): ReactElement {
-  return <View {...rest} style={[styles.fill, { flexBasis: basis, gap }, style]} />;
+  // Larger text needs more room, and so wraps sooner.
+  const flexBasis = basis * PixelRatio.getFontScale();
+  return <View {...rest} style={[styles.fill, { flexBasis, gap }, style]} />;
 }
 
 export function Rule(): ReactElement {

@@ -34,3 +34,7 @@ export function modulesOf(family: Family): KnownModule[] {
   }
   return [...modules.values()];
 }
+
+export function isKnownReplyId(id: string): boolean {
+  return families.flatMap(modulesOf).some(({ address }) => address.replyId === id);
+}

@@ -164,8 +164,11 @@ export const report = {
     coarse_steps: 'Module stores mileage at coarse steps',
   },
   notice: {
-    clone:
-      'The adapter is the cause: it cannot send the longer requests that modules need. Use one with a genuine ELM327 or STN chip. Other projects report success with the OBDLink CX and the Vgate vLinker and iCar Pro.',
+    clone: 'The adapter is the cause: it cannot send the longer requests that modules need.',
+    lacksCommands:
+      'The adapter is the cause: it lacks commands that are needed to reach some modules.',
+    goodAdapters:
+      'Use one with a genuine ELM327 or STN chip. Other projects report success with the OBDLink CX and the Vgate vLinker and iCar Pro.',
     legacy:
       'This car uses an older diagnostic line, on which only the VIN and trouble codes can be read. A workshop with the maker’s own tool may read more.',
     unknownMake:

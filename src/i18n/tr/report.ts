@@ -169,8 +169,10 @@ export const report: typeof english = {
     coarse_steps: 'Modül kilometreyi geniş aralıklarla kaydediyor',
   },
   notice: {
-    clone:
-      'Nedeni adaptör: modüllerin gerektirdiği uzun sorguları gönderemiyor. Orijinal ELM327 veya STN çipli bir adaptör kullanın. Başka projeler OBDLink CX ile Vgate vLinker ve iCar Pro’dan sonuç aldığını bildiriyor.',
+    clone: 'Nedeni adaptör: modüllerin gerektirdiği uzun sorguları gönderemiyor.',
+    lacksCommands: 'Nedeni adaptör: bazı modüllere erişmek için gereken komutları desteklemiyor.',
+    goodAdapters:
+      'Orijinal ELM327 veya STN çipli bir adaptör kullanın. Başka projeler OBDLink CX ile Vgate vLinker ve iCar Pro’dan sonuç aldığını bildiriyor.',
     legacy:
       'Bu araç eski tip bir teşhis hattı kullanıyor; bu hatta yalnızca şasi numarası ve arıza kodları okunabilir. Markanın kendi cihazı olan bir servis daha fazlasını okuyabilir.',
     unknownMake:

@@ -20,11 +20,18 @@ export interface Notice {
   text: string;
 }
 
+/** It matters only on a make whose modules we would have asked. */
+function adapterShortfall(scan: Report['scan']): 'clone' | 'lacksCommands' | null {
+  if (scan.family === null) return null;
+  if (scan.sendsLongRequests === false) return 'clone';
+  return scan.modules.some(({ failure }) => failure === 'unreachable') ? 'lacksCommands' : null;
+}
+
 function whyInsufficient({
   scan,
   assessment,
 }: Report): 'legacy' | 'unknownMake' | 'fewModules' | null {
-  const isExplained = scan.sendsLongRequests === false || scan.cutShortBy || assessment.question;
+  const isExplained = adapterShortfall(scan) ?? scan.cutShortBy ?? assessment.question;
   if (assessment.band !== 'insufficient' || isExplained) return null;
   if (busOf(scan.protocol) === 'legacy') return 'legacy';
   return scan.family === null ? 'unknownMake' : 'fewModules';
@@ -39,7 +46,9 @@ export function noticesOf(report: Report, words: Wording): Notice[] {
   const dashboard = dashboardOf(assessment.readings);
 
   if (scan.cutShortBy) add('cut_short', t(`report.cutShort.${scan.cutShortBy}`));
-  if (scan.sendsLongRequests === false) add('clone', t('report.notice.clone'));
+  const shortfall = adapterShortfall(scan);
+  if (shortfall)
+    add('clone', `${t(`report.notice.${shortfall}`)} ${t('report.notice.goodAdapters')}`);
   const why = whyInsufficient(report);
   if (why) add('why_insufficient', t(`report.notice.${why}`));
   if (!dashboard && !assessment.question) add('type_dashboard', t('report.notice.typeDashboard'));

@@ -62,7 +62,7 @@ function EditForm({ report }: { report: Report }): ReactElement {
       <Text size="small" colour="muted">
         {t('app.detail.editHint')}
       </Text>
-      <VehicleForm form={form} />
+      <VehicleForm form={form} readVin={readVin} />
       {undecided?.vehicle.typedVin && readVin && (
         <VinChoiceSheet
           vins={{ read: readVin, typed: undecided.vehicle.typedVin }}

@@ -4,7 +4,7 @@ import { useLocale } from '../../state/useLocale';
 import { Field } from '../../ui/Field';
 import { Fold } from '../../ui/Fold';
 import { SearchIcon } from '../../ui/icons';
-import { Card, Row, Rule, Stack } from '../../ui/layout';
+import { Card, Fill, Row, Rule, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -37,16 +37,24 @@ function FamilyCard({ family }: { family: Family }): ReactElement {
       </Text>
       <Rule />
       {withRows.map(({ role, isUsual, rows }) => (
-        <Row key={role} spread wraps top gap={4}>
-          <Text size="small" bold>
-            {t(`report.module.${role}`)}
+        <Row key={role} wraps top gap={8} accessible>
+          <Fill basis={90}>
+            <Text size="small" bold>
+              {t(`report.module.${role}`)}
+            </Text>
             {!isUsual && (
-              <Text size="caption" colour="muted">{` (${t('coverage.onlySome')})`}</Text>
+              <Text size="caption" colour="muted">
+                {t('coverage.onlySome')}
+              </Text>
             )}
-          </Text>
-          <Text size="small" colour="muted">
-            {[...new Set(rows.map(({ evidence }) => t(`report.evidence.${evidence}`)))].join(' · ')}
-          </Text>
+          </Fill>
+          <Fill basis={145}>
+            {[...new Set(rows.map(({ evidence }) => evidence))].map((evidence) => (
+              <Text key={evidence} size="small" colour="muted">
+                {t(`report.evidence.${evidence}`)}
+              </Text>
+            ))}
+          </Fill>
         </Row>
       ))}
       {withRows.length === 0 && <Text size="small">{t('coverage.none')}</Text>}

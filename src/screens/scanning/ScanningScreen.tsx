@@ -6,14 +6,13 @@ import { useConnectionStore } from '../../state/connectionStore';
 import { leaveScan, save, startScan, useScanStore } from '../../state/scanStore';
 import { useLocale } from '../../state/useLocale';
 import { Button } from '../../ui/Button';
-import { BluetoothSearchingIcon } from '../../ui/icons';
+import { BluetoothSearchingIcon, CircleAlertIcon } from '../../ui/icons';
 import { Stack } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
+import { EmptyState, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { toastDone } from '../../ui/toast';
 import type { ScreenProps } from '../routes';
-import { ScanErrorNotice } from '../shared/ScanErrorNotice';
 import { ProgressPanel } from './ProgressPanel';
 import { StepList } from './StepList';
 
@@ -78,7 +77,15 @@ export function ScanningScreen({ navigation }: ScreenProps<'Scanning'>): ReactEl
           body={t('app.scan.saveFailedBody')}
         />
       )}
-      {phase.name === 'failed' ? <ScanErrorNotice error={phase.error} /> : <ProgressPanel />}
+      {phase.name === 'failed' ? (
+        <EmptyState
+          icon={CircleAlertIcon}
+          title={t(`report.error.${phase.error}.title`)}
+          body={t(`report.error.${phase.error}.body`)}
+        />
+      ) : (
+        <ProgressPanel />
+      )}
       {phase.name !== 'failed' && <StepList steps={steps} isRunning={phase.name === 'running'} />}
 
       {phase.name === 'offer_partial' && (

@@ -12,6 +12,7 @@ const HARMLESS_QUIRKS = [
   { countDigit: 'counts_frames' },
   { lacks: ['ATWS', 'ATS0', 'ATTP'] },
   { lacks: ['ATCRA'] },
+  { lacks: ['ATCRA$', 'ATAR'] },
 ];
 const CRIPPLING_QUIRKS = [
   { twoByteRequests: true },
