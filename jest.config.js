@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const FAKED = [
   'sqlite',
   'crypto',
@@ -26,6 +28,9 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo',
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+      ),
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
       setupFilesAfterEnv: ['<rootDir>/test/app/mocks.ts'],
       moduleNameMapper: {

@@ -13,8 +13,9 @@ const REGISTER =
   "addEventListener('load', () => setTimeout(() => navigator.serviceWorker?.register('/sw.js'), 1500))";
 
 async function main(): Promise<void> {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  execSync(`npx expo export --platform web --output-dir ${FOLDER}`, { stdio: 'inherit', env });
+  execSync(`node scripts/expo.mjs export --platform web --output-dir ${FOLDER}`, {
+    stdio: 'inherit',
+  });
 
   const page = `${FOLDER}/index.html`;
   const html = readFileSync(page, 'utf8')

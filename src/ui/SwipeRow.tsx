@@ -1,4 +1,4 @@
-import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 const ACTION_WIDTH = 88;
 
 interface Props {
+  /** The list reuses rows, and one must not stay open for its next item. */
+  itemId: string;
   width: number;
   deleteLabel: string;
   onDelete(): void;
@@ -16,9 +18,13 @@ interface Props {
 }
 
 /** A swipe uncovers the delete button. A keyboard or screen reader reaches it without one. */
-export function SwipeRow({ width, deleteLabel, onDelete, children }: Props): ReactElement {
+export function SwipeRow({ itemId, width, deleteLabel, onDelete, children }: Props): ReactElement {
   const palette = usePalette();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const isOpen = useRef(false);
+  useEffect(() => {
+    if (isOpen.current) scroller.current?.scrollTo({ x: 0, animated: false });
+  }, [itemId]);
   const ask = (): void => {
     scroller.current?.scrollTo({ x: 0 });
     onDelete();
@@ -27,6 +33,8 @@ export function SwipeRow({ width, deleteLabel, onDelete, children }: Props): Rea
     <ScrollView
       ref={scroller}
       horizontal
+      onScroll={({ nativeEvent }) => (isOpen.current = nativeEvent.contentOffset.x > 0)}
+      scrollEventThrottle={50}
       snapToOffsets={[0, ACTION_WIDTH]}
       decelerationRate="fast"
       bounces={false}

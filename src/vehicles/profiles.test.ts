@@ -1,5 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import fc from 'fast-check';
 
+import { vehiclesPage } from '../../scripts/vehicles-page';
 import { answerPrefix } from '../obd/answers';
 import { encodeMileage } from '../simulator/encode';
 import { coverageOfMake } from './coverage';
@@ -155,4 +158,8 @@ test('coverage says where the dashboard figure must be typed', () => {
       (name) => coverageOfMake(makeFromName(name)).dashboard,
     ),
   ).toEqual(['read', 'maybe', 'type', 'type']);
+});
+
+test('docs/vehicles.md is what `npm run docs:vehicles` would write', () => {
+  expect(readFileSync('docs/vehicles.md', 'utf8').replaceAll('\r', '')).toBe(vehiclesPage());
 });

@@ -18,3 +18,6 @@ Object.defineProperty(globalThis, 'navigator', {
   value: { product: 'ReactNative' },
   configurable: true,
 });
+
+// Nothing has a size outside a phone, and the list draws only what fits.
+jest.requireActual('@shopify/flash-list/jestSetup');

@@ -182,7 +182,7 @@ check(
       [plateOf(0), 900],
       [plateOf(299), -900],
     ]) {
-      for (let turns = 0; turns < 200 && !(await app.text(plate).count()); turns++) {
+      for (let turns = 0; turns < 400 && !(await app.text(plate).count()); turns++) {
         await app.page.mouse.wheel(0, distance);
         await app.page.waitForTimeout(60);
       }

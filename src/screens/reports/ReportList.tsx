@@ -1,34 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View, VirtualizedList } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { carName, type ReportSummary } from '../../report/summary';
 import { useLocale } from '../../state/useLocale';
 import { COLUMN_WIDTH } from '../../ui/theme';
 import { DeleteReportSheet } from '../shared/DeleteReportSheet';
 import { ReportRow, ROW_HEIGHT } from './ReportRow';
-import type { ReportPages } from './useReportPages';
+import type { RowWindow } from './useReportPages';
 
-const VIEWABILITY = { itemVisiblePercentThreshold: 1 };
+const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 0 };
 
-/** A row outside the window has no summary until scrolling brings it back. */
-interface Item {
-  index: number;
-  summary: ReportSummary | undefined;
+interface Props {
+  window: RowWindow;
+  showFrom(index: number): void;
 }
 
-type Window = NonNullable<ReportPages['window']>;
-
-export function ReportList({
-  window,
-  showFrom,
-}: {
-  window: Window;
-  showFrom: ReportPages['showFrom'];
-}): ReactElement {
+export function ReportList({ window: { filter, offset, rows }, showFrom }: Props): ReactElement {
   const locale = useLocale();
   const navigation = useNavigation();
-  const { width: windowWidth, height } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const width = measuredWidth || Math.min(windowWidth, COLUMN_WIDTH);
   const [doomed, setDoomed] = useState<ReportSummary | null>(null);
@@ -36,49 +28,32 @@ export function ReportList({
     ({ id }: ReportSummary) => navigation.navigate('Report', { id }),
     [navigation],
   );
-
-  // The list refuses a callback that changes, so it gets one that looks up the latest.
-  const latestShowFrom = useRef(showFrom);
-  useEffect(() => {
-    latestShowFrom.current = showFrom;
-  }, [showFrom]);
-  const onViewable = useCallback(
-    ({ viewableItems }: { viewableItems: readonly { index?: number | null }[] }) => {
-      const index = viewableItems[0]?.index;
-      if (typeof index === 'number') latestShowFrom.current(index);
-    },
-    [],
-  );
+  const list = useRef<FlashListRef<ReportSummary | null>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+  // Rows above the window keep their place, and come back when they are scrolled to.
+  const places = useMemo(() => [...Array<null>(offset).fill(null), ...rows], [offset, rows]);
 
   return (
-    <>
-      <VirtualizedList
-        key={`${window.filter.band} ${window.filter.search}`}
-        data={window}
-        getItemCount={({ count }: Window) => count}
-        getItem={({ rows, offset }: Window, index): Item => ({
-          index,
-          summary: rows[index - offset],
-        })}
-        keyExtractor={({ index }: Item) => `${index}`}
-        renderItem={({ item: { summary } }: { item: Item }) =>
-          summary ? (
-            <ReportRow
-              key={summary.id}
-              summary={summary}
-              width={width}
-              onOpen={open}
-              onDelete={setDoomed}
-            />
+    <View
+      style={{ flex: 1 }}
+      onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}
+    >
+      <FlashList
+        ref={list}
+        data={places}
+        extraData={width}
+        renderItem={({ item }) =>
+          item ? (
+            <ReportRow summary={item} width={width} onOpen={open} onDelete={setDoomed} />
           ) : (
             <View style={{ height: ROW_HEIGHT }} />
           )
         }
-        initialNumToRender={Math.ceil((height * 0.7) / ROW_HEIGHT)}
-        windowSize={3}
+        maintainVisibleContentPosition={{ disabled: true }}
         viewabilityConfig={VIEWABILITY}
-        onViewableItemsChanged={onViewable}
-        onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}
+        onViewableItemsChanged={({ viewableItems: [first] }) => {
+          if (typeof first?.index === 'number') showFrom(first.index);
+        }}
         keyboardShouldPersistTaps="handled"
       />
       {doomed && (
@@ -89,6 +64,6 @@ export function ReportList({
           onDeleted={() => setDoomed(null)}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -35,7 +35,12 @@ export const ReportRow = memo(function ReportRow({
   const model = modelLine(summary);
   const deleteLabel = t('app.list.deleteRow', { car });
   return (
-    <SwipeRow width={width} deleteLabel={deleteLabel} onDelete={() => onDelete(summary)}>
+    <SwipeRow
+      itemId={summary.id}
+      width={width}
+      deleteLabel={deleteLabel}
+      onDelete={() => onDelete(summary)}
+    >
       <Touchable
         onPress={() => onOpen(summary)}
         onLongPress={() => onDelete(summary)}

@@ -29,7 +29,7 @@ export function ReportsScreen(): ReactElement {
   const [filter, setFilter] = useState(NO_FILTER);
   const { window, hasFailed, showFrom } = useReportPages(filter);
   const exportCsv = useShare(() => csvFile(filter, locale));
-  const hasRows = window !== null && window.count > 0;
+  const hasRows = window !== null && window.offset + window.rows.length > 0;
   const hasReports = hasRows || (window !== null && isFiltering(window.filter));
 
   const bands = [

@@ -4,21 +4,19 @@ import type { ReportSummary } from '../../report/summary';
 import { database, useAppStore } from '../../state/appStore';
 import { listReports, type ListFilter } from '../../storage/reportList';
 
-export const PAGE_ROWS = 20;
+const PAGE_ROWS = 20;
 const PAGES_HELD = 3;
 
-interface Window {
+export interface RowWindow {
   filter: ListFilter;
   /** The place in the whole list of the first row held. */
   offset: number;
   rows: ReportSummary[];
-  /** How many rows the list has been seen to have; it grows as the user scrolls. */
-  count: number;
 }
 
-export interface ReportPages {
+interface ReportPages {
   /** Null until the first rows arrive. */
-  window: Window | null;
+  window: RowWindow | null;
   hasFailed: boolean;
   /** Moves the rows held to around this one. */
   showFrom(index: number): void;
@@ -28,7 +26,7 @@ export interface ReportPages {
 export function useReportPages(filter: ListFilter): ReportPages {
   const version = useAppStore((state) => state.reportsVersion);
   const [position, setPosition] = useState({ filter, page: 0 });
-  const [window, setWindow] = useState<Window | null>(null);
+  const [window, setWindow] = useState<RowWindow | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const page = position.filter === filter ? position.page : 0;
 
@@ -41,7 +39,7 @@ export function useReportPages(filter: ListFilter): ReportPages {
         if (!isCurrent) return;
         setHasFailed(false);
         // Rows past the window need not be remembered: scrolling on finds them again.
-        setWindow({ filter, offset, rows, count: offset + rows.length });
+        setWindow({ filter, offset, rows });
         if (rows.length === 0 && page > 0) setPosition({ filter, page: 0 });
       },
       () => isCurrent && setHasFailed(true),

@@ -31,7 +31,8 @@ function Tabs(): ReactElement {
         tabBar={(props) => <TabBar {...props} />}
       >
         <Tab.Screen name="scan" component={ScanHomeScreen} />
-        <Tab.Screen name="reports" component={ReportsScreen} />
+        {/* Drawn ahead, so that the list is there when its tab is tapped. */}
+        <Tab.Screen name="reports" component={ReportsScreen} options={{ lazy: false }} />
         <Tab.Screen name="profile" component={ProfileScreen} />
       </Tab.Navigator>
       <InterruptedScan />
