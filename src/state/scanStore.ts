@@ -106,7 +106,11 @@ export function startScan(details: TypedDetails): boolean {
     steps: PENDING_STEPS,
     startedAt: Date.now(),
   });
-  void withAdapter((own) => scanAndSave(own, details, signal));
+  withAdapter((own) => scanAndSave(own, details, signal)).catch((error: unknown) => {
+    // Whatever went wrong, the screen must not stay on a scan that has ended.
+    console.error(error);
+    setPhase({ name: 'failed', error: 'adapter_fault', details });
+  });
   return true;
 }
 
