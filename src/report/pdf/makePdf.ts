@@ -20,7 +20,10 @@ import { letterheadBlock, marksBlock, verdictBlock, type Letterhead } from './to
 
 const FOOTER_HEIGHT = 58;
 
-pdfmake.addVirtualFileSystem(fonts);
+// Decoding the italics, which the report never uses, would slow the first PDF.
+pdfmake.addVirtualFileSystem(
+  Object.fromEntries(Object.entries(fonts).filter(([name]) => !name.includes('Italic'))),
+);
 // Users' text must never make the library fetch or open anything.
 pdfmake.setUrlAccessPolicy(() => false);
 Object.assign(pdfmake, { localAccessPolicy: () => false });

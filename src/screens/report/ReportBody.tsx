@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { MAX_NOTES_LENGTH, type Report } from '../../report/report';
 import type { ReportView } from '../../report/view/reportView';
@@ -28,7 +28,7 @@ interface Props {
   onDeleted(): void;
 }
 
-export function ReportBody({ report, view, onEdit, onDeleted }: Props): ReactElement {
+function Details({ report, view, onEdit, onDeleted }: Props): ReactElement {
   const { t } = useLocale();
   const { id, assessment } = report;
   const [asksToDelete, setAsksToDelete] = useState(false);
@@ -38,11 +38,6 @@ export function ReportBody({ report, view, onEdit, onDeleted }: Props): ReactEle
   );
   return (
     <>
-      <Stack>
-        <VerdictPanel view={view} />
-        <Questions report={report} view={view} onEdit={onEdit} />
-      </Stack>
-      <MileageBars table={view.mileage} tone={view.badge.tone} />
       {view.findings.length > 0 && (
         <Section title={t('report.section.findings')}>
           {view.findings.map((finding, index) => (
@@ -96,6 +91,22 @@ export function ReportBody({ report, view, onEdit, onDeleted }: Props): ReactEle
           onDeleted={onDeleted}
         />
       )}
+    </>
+  );
+}
+
+export function ReportBody(props: Props): ReactElement {
+  const { report, view, onEdit } = props;
+  // The details lie below the fold, so the first paint need not wait for them.
+  const showsDetails = useDeferredValue(true, false);
+  return (
+    <>
+      <Stack>
+        <VerdictPanel view={view} />
+        <Questions report={report} view={view} onEdit={onEdit} />
+      </Stack>
+      <MileageBars table={view.mileage} tone={view.badge.tone} />
+      {showsDetails && <Details {...props} />}
     </>
   );
 }

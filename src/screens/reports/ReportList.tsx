@@ -41,6 +41,7 @@ export function ReportList({ window: { filter, offset, rows }, showFrom }: Props
       <FlashList
         ref={list}
         data={places}
+        drawDistance={ROW_HEIGHT * 2}
         extraData={width}
         renderItem={({ item }) =>
           item ? (
