@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createInterface } from 'node:readline/promises';
 
 import { localeFor, type Locale } from '../i18n/locale';
-import { Adapter, AdapterFault } from '../obd/adapter';
+import { Adapter } from '../obd/adapter';
+import { AdapterFault } from '../obd/atCommands';
 import { LinkError } from '../obd/transport';
 import { scoreReport, type Report } from '../report/report';
 import { maskedLog } from '../report/maskedLog';

@@ -1,7 +1,7 @@
 import { parseReply, type Reply } from './answers';
+import { AdapterFault, AtCommands, Restarted, SETTLE_MS } from './atCommands';
 import { systemClock, type Clock } from './clock';
-import { Link, type Exchange } from './link';
-import { readReplyText, type ReplyText } from './replyText';
+import { Link } from './link';
 import { assertAllowed, type Permit } from './safety';
 import {
   AFTER_RESET,
@@ -15,21 +15,11 @@ import {
 import { busOf, PROTOCOL, protocolFor, type Target } from './target';
 import type { Transport } from './transport';
 
-export const WATCHDOG_MS = 20_000;
-export const CONNECT_TIMEOUT_MS = 12_000;
-const COMMAND_TIMEOUT_MS = 3_000;
-const COMMAND_ATTEMPTS = 4;
-const SETTLE_MS = 300;
+const WATCHDOG_MS = 20_000;
+const CONNECT_TIMEOUT_MS = 12_000;
 
 /** Without these a request would go to the wrong module, or its answer could not be heard. */
 const ESSENTIAL: SettingName[] = ['protocol', 'priority', 'header', 'filter', 'extendedAddress'];
-
-/** The link is up, but what is on it does not answer as an ELM327. */
-export class AdapterFault extends Error {
-  override name = 'AdapterFault';
-}
-
-class Restarted extends Error {}
 
 export interface Transmission {
   target: Target;
@@ -57,22 +47,21 @@ export class Adapter {
   readonly link: Link;
   readonly clock: Clock;
   firmware: string | null = null;
-  /** Commands, without their arguments, that this adapter answered with a question mark. */
-  readonly missingCommands = new Set<string>();
 
+  private readonly commands: AtCommands;
   /** Null while the adapter must be reset before use. */
   private settings: Settings | null = null;
-  private echoIsOff = false;
   /** Some clones say OK to clearing the filter, and keep it. */
   private isFilterInDoubt = false;
 
   constructor(transport: Transport, { clock = systemClock }: { clock?: Clock } = {}) {
     this.clock = clock;
     this.link = new Link(transport, clock);
+    this.commands = new AtCommands(this.link);
   }
 
   get lacksFlowControl(): boolean {
-    return [...this.missingCommands].some((name) => name.startsWith('ATFC'));
+    return this.commands.lacks('ATFC');
   }
 
   /** Connects, and makes sure that an adapter is listening. */
@@ -80,7 +69,8 @@ export class Adapter {
     this.forgetSettings();
     await this.link.connect(timeoutMs);
     try {
-      this.firmware = (await this.query('ATI', (text) => text.length > 2)) ?? this.firmware;
+      this.firmware =
+        (await this.commands.query('ATI', (text) => text.length > 2)) ?? this.firmware;
     } catch (error) {
       await this.link.disconnect();
       throw error;
@@ -93,9 +83,9 @@ export class Adapter {
 
   /** An adapter without ATTP has saved the protocols that we set. Other apps expect a search. */
   async restoreSearch(): Promise<void> {
-    if (!this.missingCommands.has('ATTP*')) return;
+    if (!this.commands.lacks('ATTP')) return;
     this.forgetSettings();
-    await this.query(protocolCommand(PROTOCOL.search), () => true);
+    await this.commands.query(protocolCommand(PROTOCOL.search), () => true);
   }
 
   forgetSettings(): void {
@@ -124,7 +114,7 @@ export class Adapter {
       carProtocol !== PROTOCOL.search &&
       answers.length === 0 &&
       exchange.reply.includes('SEARCHING');
-    const restarted = lostProtocol || this.showsRestart(reply);
+    const restarted = lostProtocol || this.commands.showsRestart(reply);
     if (answers.length > 0) this.isFilterInDoubt = false;
     const mayBeDeaf = this.isFilterInDoubt && transmission.isPresent;
     if (restarted || mayBeDeaf || isEmpty || error?.kind === 'stopped')
@@ -134,16 +124,11 @@ export class Adapter {
 
   /** The protocol that a search settled on, or null. */
   async readProtocol(): Promise<number | null> {
-    const text = await this.query('ATDPN', (line) => /^A?[0-9A-C]$/.test(line));
+    const text = await this.commands.query('ATDPN', (line) => /^A?[0-9A-C]$/.test(line));
     const protocol = Number(/^A?([1-9])$/.exec(text ?? '')?.[1]);
     if (!protocol) return null;
     if (this.settings) this.settings.protocol = protocolCommand(protocol);
     return protocol;
-  }
-
-  /** A restart may go unannounced, but it turns the echo back on. */
-  private showsRestart({ error, echoed }: Pick<ReplyText, 'error' | 'echoed'>): boolean {
-    return error?.kind === 'restarted' || (echoed && this.echoIsOff);
   }
 
   private async lostStep(kind: 'upset' | 'endless'): Promise<Outcome> {
@@ -170,64 +155,24 @@ export class Adapter {
   }
 
   private async reset(): Promise<Settings> {
-    this.echoIsOff = false;
     this.isFilterInDoubt = false;
-    const isBanner = (text: string): boolean => !/^(STOPPED|NO DATA|[0-9A-F ]+)$/.test(text);
-    if ((await this.query('ATWS', isBanner)) === null) await this.query('ATZ', isBanner);
-    await this.set('ATE0');
-    await this.set('ATS0');
+    await this.commands.restart();
+    await this.commands.set('ATE0');
+    await this.commands.set('ATS0');
     // Without headers, no answer can be tied to a module.
-    if (!(await this.set('ATH1'))) throw new AdapterFault('The adapter cannot show headers');
+    if (!(await this.commands.set('ATH1')))
+      throw new AdapterFault('The adapter cannot show headers');
     // Adaptive timing would cut off a slow module.
-    await this.set('ATAT0');
+    await this.commands.set('ATAT0');
     this.settings = { ...AFTER_RESET };
     return this.settings;
   }
 
   private async setOrSubstitute(command: string): Promise<boolean> {
-    if (await this.set(command)) return true;
+    if (await this.commands.set(command)) return true;
     const substitutes = substitutesFor(command);
-    for (const substitute of substitutes ?? []) if (!(await this.set(substitute))) return false;
+    for (const substitute of substitutes ?? [])
+      if (!(await this.commands.set(substitute))) return false;
     return substitutes !== null;
-  }
-
-  private async set(command: string): Promise<boolean> {
-    // A clone may know ATCRA7E8 and not a bare ATCRA, so the two go by different names.
-    const name = command.replace(/^(AT(?:CRA|CEA|FCS[HDM]|TP|SH|CP|CF|CM)).+/, '$1*');
-    if (this.missingCommands.has(name)) return false;
-    const reply = await this.command(command, ({ lines, ...reply }) => {
-      if (this.showsRestart(reply)) throw new Restarted();
-      return lines.includes('OK');
-    });
-    if (reply) this.echoIsOff ||= !reply.echoed;
-    // A refused argument or order is no proof that the command itself is missing.
-    else if (!/^AT(SH|FCSM)/.test(command)) this.missingCommands.add(name);
-    return reply !== null;
-  }
-
-  private async query(command: string, fits: (line: string) => boolean): Promise<string | null> {
-    const reply = await this.command(command, ({ lines }) => fits(lines.at(-1) ?? ''));
-    return reply?.lines.at(-1)?.slice(0, 60) ?? null;
-  }
-
-  /** Null if the adapter does not know the command. */
-  private async command(
-    command: string,
-    isAnswer: (reply: ReplyText) => boolean,
-  ): Promise<ReplyText | null> {
-    let refusals = 0;
-    for (let attempt = 0; attempt < COMMAND_ATTEMPTS; attempt++) {
-      const exchange: Exchange = await this.link.exchange(command, COMMAND_TIMEOUT_MS);
-      const reply = readReplyText(exchange.reply, command);
-      if (reply.error?.kind === 'unknown_command') {
-        // One question mark may only mean that the command was garbled on its way.
-        if (++refusals === 2) return null;
-        continue;
-      }
-      const isWhole = !exchange.end && reply.lines.length > 0 && reply.lines[0] !== 'STOPPED';
-      if (isWhole && isAnswer(reply)) return reply;
-      await this.link.settle(SETTLE_MS);
-    }
-    throw new AdapterFault(`The adapter gave no usable answer to ${command}`);
   }
 }

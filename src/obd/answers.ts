@@ -96,3 +96,8 @@ export function dataBySender(answers: Answer[]): Map<string, string[]> {
   }
   return grouped;
 }
+
+/** Who has given a final answer. */
+export function sendersOf(answers: Answer[]): Set<string> {
+  return new Set(answers.filter(({ kind }) => kind !== 'pending').map(({ sender }) => sender));
+}

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { Clock } from './clock';
 import { LinkError, type Transport } from './transport';
 
-/** The longest reply: far above the 4,095 bytes that a CAN message can hold, as text. */
-export const MAX_REPLY_CHARS = 20_000;
+/** The longest reply: room for the 4,095 bytes that a CAN message can hold, as text. */
+const MAX_REPLY_CHARS = 20_000;
 
 export const exchangeSchema = z.object({
   send: z.string().max(40),
@@ -18,6 +18,14 @@ export type Exchange = z.infer<typeof exchangeSchema>;
 const PROMPT = '>';
 const KEPT_CHARS = 400;
 
+type Ending = 'done' | 'timeout' | 'overflow';
+
+interface Waiter {
+  awaitsPrompt: boolean;
+  end(ending: Ending): void;
+  fail(error: Error): void;
+}
+
 /** One command in flight at a time over a transport, each ended by the adapter's prompt. */
 export class Link {
   connected = false;
@@ -25,7 +33,7 @@ export class Link {
   onLost: (() => void) | null = null;
 
   private received = '';
-  private waiter: { onData(text: string): void; fail(error: Error): void } | null = null;
+  private waiter: Waiter | null = null;
   private halt: Error | null = null;
 
   constructor(
@@ -35,13 +43,12 @@ export class Link {
 
   async connect(timeoutMs: number): Promise<void> {
     this.received = '';
+    const listener = { onData: (text: string) => this.receive(text), onClose: () => this.lose() };
     try {
-      await this.wait<void>((finish, fail) => {
-        this.transport
-          .connect({ onData: (text) => this.receive(text), onClose: () => this.lose() })
-          .then(finish, fail);
-        return { timeoutMs, onTimeout: () => fail(new LinkError('The adapter did not connect')) };
+      const ending = await this.wait(timeoutMs, false, ({ end, fail }) => {
+        this.transport.connect(listener).then(() => end('done'), fail);
       });
+      if (ending !== 'done') throw new LinkError('The adapter did not connect');
     } catch (error) {
       await this.transport.disconnect();
       throw error;
@@ -78,20 +85,11 @@ export class Link {
       return exchange;
     };
     try {
-      return record(
-        await this.wait<Exchange['end']>((finish, fail) => {
-          if (this.connected) this.transport.write(`${command}\r`).catch(fail);
-          else fail(new LinkError('The link is down'));
-          return {
-            timeoutMs,
-            onTimeout: () => finish('timeout'),
-            onData: (text) => {
-              if (this.received.length > MAX_REPLY_CHARS) finish('overflow');
-              else if (text.includes(PROMPT)) finish(undefined);
-            },
-          };
-        }),
-      );
+      const ending = await this.wait(timeoutMs, true, ({ fail }) => {
+        if (this.connected) this.transport.write(`${command}\r`).catch(fail);
+        else fail(new LinkError('The link is down'));
+      });
+      return record(ending === 'done' ? undefined : ending);
     } catch (error) {
       if (error instanceof LinkError) record('link_lost');
       throw error;
@@ -99,31 +97,21 @@ export class Link {
   }
 
   /** Waits for a prompt that is still owed, so that the next command does not run one behind. */
-  settle(timeoutMs: number): Promise<void> {
-    return this.wait<void>((finish) => ({
-      timeoutMs,
-      onTimeout: finish,
-      onData: (text) => text.includes(PROMPT) && finish(),
-    }));
+  async settle(timeoutMs: number): Promise<void> {
+    await this.wait(timeoutMs, true, () => {});
   }
 
-  private wait<T>(
-    start: (
-      finish: (value: T) => void,
-      fail: (error: Error) => void,
-    ) => { timeoutMs: number; onTimeout(): void; onData?(text: string): void },
-  ): Promise<T> {
+  private wait(
+    timeoutMs: number,
+    awaitsPrompt: boolean,
+    start: (waiter: Waiter) => void,
+  ): Promise<Ending> {
     if (this.halt) return Promise.reject(this.halt);
     let cancelTimer = (): void => {};
-    return new Promise<T>((resolve, reject) => {
-      // A transport may answer before `write` returns.
-      const early: string[] = [];
-      const waiter = { fail: reject, onData: (text: string): void => void early.push(text) };
-      this.waiter = waiter;
-      const { timeoutMs, onTimeout, onData = () => {} } = start(resolve, reject);
-      waiter.onData = onData;
-      cancelTimer = this.clock.after(timeoutMs, onTimeout);
-      early.forEach(onData);
+    return new Promise<Ending>((end, fail) => {
+      this.waiter = { awaitsPrompt, end, fail };
+      cancelTimer = this.clock.after(timeoutMs, () => end('timeout'));
+      start(this.waiter);
     }).finally(() => {
       cancelTimer();
       this.waiter = null;
@@ -131,9 +119,11 @@ export class Link {
   }
 
   private receive(text: string): void {
-    // One character past the limit is kept, which is how an overflow shows.
-    this.received = (this.received + text).slice(-MAX_REPLY_CHARS - 1);
-    this.waiter?.onData(text);
+    const overflows = this.received.length + text.length > MAX_REPLY_CHARS;
+    this.received = (this.received + text).slice(-MAX_REPLY_CHARS);
+    if (!this.waiter?.awaitsPrompt) return;
+    if (overflows) this.waiter.end('overflow');
+    else if (text.includes(PROMPT)) this.waiter.end('done');
   }
 
   private lose(): void {

@@ -4,8 +4,14 @@ import { byteLength, readUint, sliceBytes } from './hex';
 
 const PAGE_SIZE = 0x20;
 
+export interface SupportedPids {
+  pids: number[];
+  /** How many bitmaps of 32 were read. */
+  pages: number;
+}
+
 // BE 1F A8 13 | 20 | 80 01 80 01        PIDs 01 to 20, then, if both were asked, PIDs 21 to 40
-export function readSupportedPids(data: string): { pids: number[]; pages: number } | null {
+export function readSupportedPids(data: string): SupportedPids | null {
   if (byteLength(data) < 4) return null;
   const hasSecondPage = byteLength(data) >= 9 && readUint(data, 4) === PAGE_SIZE;
   const pages = [sliceBytes(data, 0, 4), ...(hasSecondPage ? [sliceBytes(data, 5, 4)] : [])];
@@ -15,10 +21,7 @@ export function readSupportedPids(data: string): { pids: number[]; pages: number
 }
 
 /** `maybe`: the PID lies past the pages read, and the last of them says that more follow. */
-export function supportOf(
-  supported: { pids: number[]; pages: number },
-  pid: number,
-): 'yes' | 'no' | 'maybe' {
+export function supportOf(supported: SupportedPids, pid: number): 'yes' | 'no' | 'maybe' {
   const lastKnown = supported.pages * PAGE_SIZE;
   if (pid <= lastKnown) return pid === 0 || supported.pids.includes(pid) ? 'yes' : 'no';
   return supported.pids.includes(lastKnown) ? 'maybe' : 'no';

@@ -1,25 +1,17 @@
-import { dataBySender, positives, type Answer } from './answers';
+import { positives, sendersOf, type Answer } from './answers';
+import {
+  askFirstPage,
+  discover,
+  doubtFastness,
+  MAX_REPLY_COUNT,
+  type Responder,
+} from './discovery';
 import { readUint } from './hex';
 import { readSupportedPids, supportOf } from './liveData';
-import {
-  SLOW_ROUND_TRIP_MS,
-  TIMER_MS,
-  type Attempt,
-  type Heard,
-  type Requester,
-} from './requester';
+import { TIMER_MS, type Attempt, type Heard, type Requester } from './requester';
 import { BITMAP_REQUESTS, REQUEST } from './requests';
-import { busOf, isEngineId, PROTOCOL, type BusKind } from './target';
+import { busOf, isEngineId, type BusKind } from './target';
 
-interface Responder {
-  id: string;
-  /** It answered within the short timer. */
-  isFast: boolean;
-  supported: { pids: number[]; pages: number };
-}
-
-/** Nearly every car since 2008 uses one of these, and a wrong try costs a tenth of a search. */
-const LIKELY_PROTOCOLS = [PROTOCOL.can11, PROTOCOL.can29];
 /** Others may answer too, but nothing is gained by waiting for them. */
 const ENGINE_ANSWERS: string[] = [
   REQUEST.vin,
@@ -27,14 +19,6 @@ const ENGINE_ANSWERS: string[] = [
   REQUEST.speed,
   REQUEST.lifetimeDistance,
 ];
-const MAX_REPLY_COUNT = 15;
-const SEARCH_ROUNDS = 3;
-
-const sendersOf = (answers: Answer[]): Set<string> =>
-  new Set(answers.filter(({ kind }) => kind !== 'pending').map(({ sender }) => sender));
-
-const bitmapSenders = (answers: Answer[]): Set<string> =>
-  sendersOf(positives(answers).filter(({ data }) => readSupportedPids(data)));
 
 function supportFor({ supported }: Responder, request: string): 'yes' | 'no' | 'maybe' {
   return request.startsWith('01') ? supportOf(supported, readUint(request, 1)) : 'maybe';
@@ -42,7 +26,6 @@ function supportFor({ supported }: Responder, request: string): 'yes' | 'no' | '
 
 /** The modules that answer standard OBD broadcasts, and how long each is worth waiting for. */
 export class ObdBus {
-  /** Null while the car's answers cannot tell. Bad clones send only two request bytes. */
   sendsLongRequests: boolean | null = null;
   private responders: Responder[] = [];
 
@@ -58,22 +41,10 @@ export class ObdBus {
 
   /** Finds the protocol and who is on it. False if nothing answers: the ignition is off. */
   async wake(): Promise<boolean> {
-    const quiet: number[] = [];
-    for (const protocol of LIKELY_PROTOCOLS) {
-      const { answers, failure } = await this.probe(protocol);
-      if (bitmapSenders(answers).size > 0) return this.survey(bitmapSenders(answers), 2);
-      if (failure !== 'no_bus') quiet.push(protocol);
-    }
-    // A bus that took the request may have only slow modules on it.
-    for (const protocol of quiet) {
-      this.requester.protocol = protocol;
-      if (await this.survey(new Set(), 0)) return true;
-    }
-    const protocol = await this.search();
-    if (protocol === null) return false;
-    this.requester.protocol = protocol;
-    const fast = this.kind === 'legacy' ? [] : (await this.probe(protocol)).answers;
-    return this.survey(bitmapSenders(fast), 2);
+    const found = await discover(this.requester);
+    this.responders = found?.responders ?? [];
+    this.sendsLongRequests = found?.sendsLongRequests ?? null;
+    return found !== null;
   }
 
   /** Null for a module that answers no broadcast. */
@@ -90,7 +61,7 @@ export class ObdBus {
     if (positives(await this.broadcast(REQUEST.supportedPids)).length > 0) return true;
     // From a fresh set-up, so that a setting gone wrong cannot pass for a silent car.
     this.requester.adapter.forgetSettings();
-    return bitmapSenders((await this.askBitmaps(REQUEST.supportedPids, 2)).answers).size > 0;
+    return (await askFirstPage(this.requester)) !== null;
   }
 
   async broadcast(request: string): Promise<Answer[]> {
@@ -111,13 +82,14 @@ export class ObdBus {
     const owing = isInDoubt ? await this.thoseListing(request, page, unheard) : unheard;
     if (owing.length === 0) return first;
 
+    // Many cars lack permanent codes, and no bitmap lists them.
     const isOptional = request === REQUEST.permanentCodes && owing.every(({ isFast }) => isFast);
     const second = await this.askAll(
       request,
       { timerMs: isOptional ? TIMER_MS.short : TIMER_MS.long },
       owing,
     );
-    if (!isOptional) this.learnFrom(second.elapsedMs, awaited);
+    if (!isOptional) doubtFastness(awaited, second.elapsedMs);
     return { ...second, answers: [...first.answers, ...second.answers] };
   }
 
@@ -165,94 +137,5 @@ export class ObdBus {
       readSupportedPids(data)?.pids.includes(place),
     );
     return unheard.filter(({ id }) => sendersOf(listing).has(id));
-  }
-
-  /** An answer that came late can make a slow module look fast; a patient broadcast shows it. */
-  private learnFrom(patientMs: number, heard: Responder[]): void {
-    if (patientMs < TIMER_MS.long + SLOW_ROUND_TRIP_MS || heard.some(({ isFast }) => !isFast))
-      return;
-    for (const responder of heard) responder.isFast = false;
-  }
-
-  private probe(protocol: number): Promise<Heard> {
-    this.requester.protocol = protocol;
-    return this.requester.ask({
-      target: 'broadcast',
-      request: REQUEST.supportedPids,
-      attempts: [{ timerMs: TIMER_MS.short }],
-      isAnswered: (heard) => bitmapSenders(heard).size > 0,
-      tolerateFaults: true,
-    });
-  }
-
-  private async search(): Promise<number | null> {
-    const { requester } = this;
-    requester.protocol = PROTOCOL.search;
-    // A fault or a dropped link between the two commands loses the result.
-    for (let round = 0; round < SEARCH_ROUNDS; round++) {
-      requester.adapter.forgetSettings();
-      const { failure } = await requester.ask({
-        target: 'broadcast',
-        request: REQUEST.supportedPids,
-        attempts: [{ timerMs: TIMER_MS.long }],
-        isAnswered: () => false,
-        tolerateFaults: true,
-      });
-      if (failure === 'no_bus') return null;
-
-      const protocol = await requester.survivingDrops(() => requester.adapter.readProtocol());
-      if (protocol !== null) return protocol;
-    }
-    return null;
-  }
-
-  private askBitmaps(request: string, attempts: number): Promise<Heard> {
-    return this.requester.ask({
-      target: 'broadcast',
-      request,
-      attempts: Array.from({ length: attempts }, () => ({ timerMs: TIMER_MS.long })),
-      isAnswered: (answers) => bitmapSenders(answers).size > 0,
-    });
-  }
-
-  /** One patient broadcast finds the slow modules, and on CAN shows up a bad clone too. */
-  private async survey(fast: Set<string>, plainAttempts: number): Promise<boolean> {
-    let heard =
-      this.kind === 'legacy' ? null : await this.askBitmaps(REQUEST.supportedPidsTwoPages, 1);
-    const askedTwoPages = heard !== null && bitmapSenders(heard.answers).size > 0;
-    if (!heard || !askedTwoPages)
-      heard = await this.askBitmaps(REQUEST.supportedPids, plainAttempts);
-
-    const bitmaps = dataBySender(heard.answers);
-    this.responders = [...new Set([...fast, ...bitmapSenders(heard.answers)])].map((id) => {
-      const [longest = ''] = (bitmaps.get(id) ?? []).sort((a, b) => b.length - a.length);
-      // A module whose bitmap was lost may support anything.
-      const supported = readSupportedPids(longest) ?? { pids: [0], pages: 0 };
-      return { id, isFast: fast.has(id), supported };
-    });
-
-    this.learnFrom(heard.elapsedMs, this.responders);
-
-    const withSecondPage = this.responders.filter(({ supported }) => supported.pids.includes(0x20));
-    if (askedTwoPages && withSecondPage.length > 0) {
-      this.sendsLongRequests = withSecondPage.some(({ supported }) => supported.pages === 2);
-    }
-    if (this.responders.length > 0 && this.kind !== 'legacy') {
-      await this.tryReplyCount(fast.size || this.responders.length, heard.elapsedMs);
-    }
-    return this.responders.length > 0;
-  }
-
-  /** The digit is trusted only if it keeps the answers and visibly ends the wait. */
-  private async tryReplyCount(replyCount: number, patientMs: number): Promise<void> {
-    const { answers, elapsedMs } = await this.requester.ask({
-      target: 'broadcast',
-      request: REQUEST.supportedPids,
-      attempts: [{ timerMs: TIMER_MS.long, replyCount: Math.min(replyCount, MAX_REPLY_COUNT) }],
-      isAnswered: (heard) => bitmapSenders(heard).size >= replyCount,
-      tolerateFaults: true,
-    });
-    this.requester.countWorks =
-      bitmapSenders(answers).size >= replyCount && elapsedMs < patientMs - TIMER_MS.long / 2;
   }
 }

@@ -1,4 +1,5 @@
-import { AdapterFault, type Adapter } from '../obd/adapter';
+import type { Adapter } from '../obd/adapter';
+import { AdapterFault } from '../obd/atCommands';
 import type { Exchange } from '../obd/link';
 import { ObdBus } from '../obd/obdBus';
 import { Requester } from '../obd/requester';

@@ -2,7 +2,8 @@ import { create } from 'zustand';
 
 import { radio } from '../bluetooth/platformRadio';
 import type { RadioState } from '../bluetooth/radio';
-import { Adapter, AdapterFault } from '../obd/adapter';
+import { Adapter } from '../obd/adapter';
+import { AdapterFault } from '../obd/atCommands';
 import type { Transport } from '../obd/transport';
 import { findDemo, type Demo, type DemoName } from '../simulator/demoCars';
 import { SimulatedAdapter } from '../simulator/simulatedAdapter';

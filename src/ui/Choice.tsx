@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ControlLabel } from './Field';
 import { Icon } from './Icon';
 import { CheckIcon } from './icons';
 import { Row, Stack } from './layout';
@@ -28,11 +29,7 @@ export function Choice<Value>({
   const chosen = { backgroundColor: palette.text, borderColor: palette.text };
   return (
     <Stack gap={4}>
-      {!hidesLabel && (
-        <Text size="small" colour="muted" aria-hidden>
-          {label}
-        </Text>
-      )}
+      {!hidesLabel && <ControlLabel>{label}</ControlLabel>}
       <Row gap={8} wraps role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <Touchable

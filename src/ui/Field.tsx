@@ -19,6 +19,15 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
+/** The control itself carries the name for screen readers. */
+export function ControlLabel({ children }: { children: string }): ReactElement {
+  return (
+    <Text size="small" colour="muted" aria-hidden>
+      {children}
+    </Text>
+  );
+}
+
 export function ErrorText({ children }: { children: string }): ReactElement {
   return (
     <Row gap={6} top role="alert" accessible>
@@ -50,11 +59,7 @@ export function Field({
   };
   return (
     <Stack gap={4}>
-      {!hidesLabel && (
-        <Text size="small" colour="muted" aria-hidden>
-          {label}
-        </Text>
-      )}
+      {!hidesLabel && <ControlLabel>{label}</ControlLabel>}
       <View style={[styles.frame, frame]}>
         {icon && (
           <View style={styles.icon}>

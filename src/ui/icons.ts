@@ -33,7 +33,6 @@ export { default as SignalHighIcon } from 'lucide-react-native/icons/signal-high
 export { default as SignalLowIcon } from 'lucide-react-native/icons/signal-low';
 export { default as SignalMediumIcon } from 'lucide-react-native/icons/signal-medium';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';
-export { default as TableIcon } from 'lucide-react-native/icons/table';
 export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';
 export { default as UploadIcon } from 'lucide-react-native/icons/upload';
 export { default as XIcon } from 'lucide-react-native/icons/x';

@@ -26,7 +26,6 @@ export type Kind = z.infer<typeof kindSchema>;
 /** From most to least trusted. */
 export const EVIDENCE_LEVELS = ['logged', 'reported', 'family', 'inferred'] as const;
 export const evidenceSchema = z.enum(EVIDENCE_LEVELS);
-export type Evidence = z.infer<typeof evidenceSchema>;
 
 /** What a value is a record of, where its kind alone does not say. */
 export const recordSchema = z.enum([

@@ -19,7 +19,7 @@ async function scanGolf(reach: (elm327: Transport) => Promise<Transport>, outage
   let dropIsDue = outageMs !== undefined;
   const onEvent = (event: ScanEvent) => {
     if (event.type === 'link') linkStates.push(event.state);
-    else if (dropIsDue && event.soFar()) {
+    else if (dropIsDue && event.type === 'steps' && event.soFar()) {
       dropIsDue = false;
       clock.after(10, () => elm327.dropLink(outageMs));
     }

@@ -114,9 +114,13 @@ export function historyBlock({ history }: ReportView, { t }: Locale): Content {
     unbreakable: true,
     stack: [
       heading(t('report.section.history')),
-      // A table, since columns in an unbreakable block take the height of the last one only.
+      // The row needs its height: pdfmake would take only the list's.
       {
-        table: { widths: [width + 12, '*'], body: [[{ canvas: shapes }, list]] },
+        table: {
+          widths: [width + 12, '*'],
+          heights: [height + 2],
+          body: [[{ canvas: shapes }, list]],
+        },
         layout: 'noBorders',
       },
     ],

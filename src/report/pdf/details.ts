@@ -123,7 +123,7 @@ export function appendixBlock(
     table: {
       headerRows: 1,
       dontBreakRows: true,
-      widths: [62, 44, 140, 92, 157],
+      widths: [76, 44, 132, 88, 155],
       body: [head, ...rows],
     },
     layout: ruled(1, 2),

@@ -34,7 +34,7 @@ export function letterheadBlock(
 ): Content {
   const isBranded = Boolean(businessName ?? phone ?? logo);
   const title: Column = {
-    width: isBranded ? TITLE_WIDTH : WIDTH,
+    width: '*',
     alignment: isBranded ? 'right' : 'left',
     stack: [
       { text: t('report.title'), bold: true, fontSize: 15 },
@@ -49,7 +49,7 @@ export function letterheadBlock(
     ],
   };
   const logoColumn: Column[] = logo
-    ? [{ width: LOGO_BOX[0], stack: [{ image: logo, fit: LOGO_BOX }] }]
+    ? [{ width: 'auto', stack: [{ image: logo, fit: LOGO_BOX }] }]
     : [];
   return [
     { columns: isBranded ? [...logoColumn, business, title] : [title], columnGap: GAP },

@@ -32,6 +32,7 @@ const SHOWN_FIRST: WeighedValue['use'][] = [
 function unscored(
   module: ModuleReading,
   values: WeighedValue[],
+  isClone: boolean,
   words: Wording,
 ): Pick<MileageRow, 'figure' | 'note'> {
   const { t } = words;
@@ -51,7 +52,8 @@ function unscored(
       : { figure: t('report.row.notCompared'), note: `${words.record(best)}: ${distance}` };
   }
   if (module.status === 'ok') return { figure: t('report.row.noValue'), note: null };
-  const cause = module.failure === 'unreachable' ? module.failure : module.status;
+  const isAdapterAtFault = module.failure === 'unreachable' || isClone;
+  const cause = isAdapterAtFault ? 'unreachable' : module.status;
   return { figure: t('report.row.notRead'), note: t(`report.row.${cause}`) };
 }
 
@@ -95,6 +97,7 @@ export function mileageTable({ scan, assessment }: Report, words: Wording): Mile
     };
   };
 
+  const isClone = scan.family !== null && scan.sendsLongRequests === false;
   const moduleRows = scan.modules.map((module): MileageRow => {
     const reading = readings.find(
       ({ moduleId, stands }) => moduleId === module.id && stands !== 'record',
@@ -107,7 +110,7 @@ export function mileageTable({ scan, assessment }: Report, words: Wording): Mile
       label: words.moduleName(module),
       isDashboard,
       bar: null,
-      ...unscored(module, own, words),
+      ...unscored(module, own, isClone, words),
     };
   });
   const rows = [...moduleRows, ...readings.filter(({ stands }) => stands === 'record').map(scored)];

@@ -16,7 +16,8 @@ import { toastDone } from '../../ui/toast';
 import { useTask } from '../../ui/useTask';
 import type { ScreenProps } from '../routes';
 import { useReport } from '../shared/useReport';
-import { useVehicleForm, VehicleForm } from '../shared/VehicleForm';
+import { useVehicleForm } from '../shared/useVehicleForm';
+import { VehicleForm } from '../shared/VehicleForm';
 import { VinChoiceSheet } from '../shared/VinChoiceSheet';
 
 function EditForm({ report }: { report: Report }): ReactElement {

@@ -50,7 +50,7 @@ function BarRow({ row, table, tone }: Props & { row: MileageRow }): ReactElement
       )}
       {Boolean(note ?? bar?.differenceInWords) && (
         <Row top wraps gap={8}>
-          <Fill basis={note ? 130 : 0}>
+          <Fill basis={note ? 200 : 0}>
             {note && (
               <Text size="caption" colour="muted">
                 {note}

@@ -12,7 +12,8 @@ import { ErrorText } from '../../ui/Field';
 import { CircleQuestionMarkIcon } from '../../ui/icons';
 import { Notice } from '../../ui/Notice';
 import { useTask } from '../../ui/useTask';
-import { DashboardFields, useVehicleForm } from '../shared/VehicleForm';
+import { useVehicleForm } from '../shared/useVehicleForm';
+import { DashboardFields } from '../shared/VehicleForm';
 import { VinChoiceSheet } from '../shared/VinChoiceSheet';
 
 function DashboardEntry({

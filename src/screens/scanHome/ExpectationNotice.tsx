@@ -8,7 +8,7 @@ import { CarFrontIcon } from '../../ui/icons';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { identifyMake, isStartOfMake } from '../../vehicles/makes';
-import type { Form } from '../shared/VehicleForm';
+import type { Form } from '../shared/useVehicleForm';
 
 /** Once the make is known: what a scan can be expected to read. */
 export function ExpectationNotice({ form }: { form: Form }): ReactElement | null {

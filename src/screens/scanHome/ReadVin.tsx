@@ -10,7 +10,7 @@ import { ScanLineIcon } from '../../ui/icons';
 import { Notice } from '../../ui/Notice';
 import { useTask } from '../../ui/useTask';
 import { ScanErrorNotice } from '../shared/ScanErrorNotice';
-import type { Form } from '../shared/VehicleForm';
+import type { Form } from '../shared/useVehicleForm';
 import { VinChoiceSheet, type TwoVins } from '../shared/VinChoiceSheet';
 
 export interface VinDecision extends TwoVins {

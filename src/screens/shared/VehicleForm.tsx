@@ -1,111 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  useController,
-  useForm,
-  useFormState,
-  useWatch,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
-import {
-  toFormText,
-  vehicleFormSchema,
-  type FormText,
-  type InputProblem,
-  type TypedDetails,
-} from '../../report/typedInput';
 import { useLocale } from '../../state/useLocale';
 import { Choice } from '../../ui/Choice';
-import { ErrorText, Field, type FieldProps } from '../../ui/Field';
 import { Fold } from '../../ui/Fold';
-import { Fill, Row, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { Stack } from '../../ui/layout';
 import { unitSchema } from '../../vehicles/units';
-
-export type Form = UseFormReturn<FormText, unknown, TypedDetails>;
-
-/** With no saved details, it is the form for a scan that is about to start. */
-export function useVehicleForm(saved?: TypedDetails & { scan: { startedAt: string } }): Form {
-  return useForm<FormText, unknown, TypedDetails>({
-    defaultValues: toFormText(saved),
-    mode: 'onTouched',
-    resolver: zodResolver(
-      vehicleFormSchema(() => saved?.scan.startedAt ?? new Date().toISOString()),
-    ),
-  });
-}
-
-type FieldName = Exclude<keyof FormText, 'dashboardUnit'>;
-
-interface FormFieldProps extends Omit<FieldProps, 'label'> {
-  form: Form;
-  name: FieldName;
-  /** Its share of the row, at the usual text size. */
-  basis?: number;
-}
-
-function FormField({
-  form,
-  name,
-  basis = 280,
-  onChangeText,
-  ...props
-}: FormFieldProps): ReactElement {
-  const { t } = useLocale();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control: form.control, name });
-  return (
-    <Fill basis={basis}>
-      <Field
-        label={t(`app.form.${name}`)}
-        {...props}
-        ref={ref}
-        value={value}
-        onChangeText={(text) => {
-          onChange(text);
-          onChangeText?.(text);
-        }}
-        onBlur={onBlur}
-        error={fieldState.error?.message}
-        hidesError
-      />
-    </Fill>
-  );
-}
-
-interface FormRowProps {
-  form: Form;
-  names: FieldName[];
-  hint?: string;
-  children: ReactNode;
-}
-
-/** Fields side by side, with their errors at full width right under them. */
-function FormRow({ form, names, hint, children }: FormRowProps): ReactElement {
-  const { t } = useLocale();
-  const { errors } = useFormState({ control: form.control, name: names });
-  const problems = [
-    ...new Set(names.flatMap((name) => errors[name]?.message ?? [])),
-  ] as InputProblem[];
-  return (
-    <Stack gap={4}>
-      <Row wraps style={{ alignItems: 'flex-end' }}>
-        {children}
-      </Row>
-      {problems.map((problem) => (
-        <ErrorText key={problem}>{t(`report.invalid.${problem}`)}</ErrorText>
-      ))}
-      {hint && problems.length === 0 && (
-        <Text size="caption" colour="muted">
-          {hint}
-        </Text>
-      )}
-    </Stack>
-  );
-}
+import { FormField, FormRow } from './FormRow';
+import type { Form } from './useVehicleForm';
 
 export function DashboardFields({ form }: { form: Form }): ReactElement {
   const { t } = useLocale();
