@@ -40,10 +40,11 @@ const latinUpper = (text: string): string => text.toUpperCase().replaceAll('İ',
 
 export const textField = optional<string>(withinLimit);
 
-/** A Turkish plate gets its usual spacing; any other stays as typed. */
+/** A Turkish plate gets its usual spacing; any other is only put in capitals. */
 export const plateField = optional<string>((text) => {
   const parts = /^(\d\d)([A-Z]{1,3})(\d{2,5})$/.exec(latinUpper(text).replace(/[ .-]/g, ''));
-  return parts ? parts.slice(1).join(' ') : withinLimit(text.toUpperCase());
+  const language = /[çğışÇĞİŞ]/.test(text) ? 'tr' : 'en';
+  return parts ? parts.slice(1).join(' ') : withinLimit(text.toLocaleUpperCase(language));
 });
 
 export const vinField = optional<string>((text) => {

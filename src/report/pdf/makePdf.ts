@@ -43,7 +43,7 @@ function documentOf(
       author: letterhead.businessName ?? '',
       creator: t('app.name'),
     },
-    // Ligatures would come back from the file as other letters when its text is copied.
+    // The fi ligature drops the dot that tells Turkish i from ı.
     defaultStyle: {
       fontSize: 9,
       color: INK,

@@ -14,6 +14,7 @@ import type { ScreenProps } from '../routes';
 import { useReport } from '../shared/useReport';
 import { useShare } from '../shared/useShare';
 import { ReportBody } from './ReportBody';
+import { usePdfPrefetch } from './usePdfPrefetch';
 
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement {
   const { id } = route.params;
@@ -26,6 +27,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
     [report, locale, unit],
   );
   const share = useShare(() => pdfFile(id, locale));
+  usePdfPrefetch();
 
   const footer = (
     <>

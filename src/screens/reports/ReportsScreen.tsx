@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BANDS } from '../../assessment/assessment';
 import { csvFile } from '../../state/exports';
@@ -13,7 +13,7 @@ import { ClipboardListIcon, DownloadIcon, SearchIcon } from '../../ui/icons';
 import { Stack } from '../../ui/layout';
 import { EmptyState } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { GUTTER } from '../../ui/theme';
+import { COLUMN_WIDTH, GUTTER } from '../../ui/theme';
 import { useShare } from '../shared/useShare';
 import { ReportList } from './ReportList';
 import { useReportPages } from './useReportPages';
@@ -29,6 +29,8 @@ export function ReportsScreen(): ReactElement {
   const [filter, setFilter] = useState(NO_FILTER);
   const { window, hasFailed, showFrom } = useReportPages(filter);
   const exportCsv = useShare(() => csvFile(filter, locale));
+  // A mouse cannot swipe, so on a wide window the filters wrap.
+  const isNarrow = useWindowDimensions().width < COLUMN_WIDTH;
   const hasRows = window !== null && window.offset + window.rows.length > 0;
   const hasReports = hasRows || (window !== null && isFiltering(window.filter));
 
@@ -73,7 +75,7 @@ export function ReportsScreen(): ReactElement {
       </Stack>
       {hasReports && (
         <ScrollView
-          horizontal
+          horizontal={isNarrow}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           style={styles.filters}

@@ -1,0 +1,2 @@
+/** A phone has the PDF library in its bundle already. */
+export function usePdfPrefetch(): void {}
