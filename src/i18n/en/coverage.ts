@@ -3,7 +3,7 @@ export const coverage = {
   intro:
     'Which modules we know how to ask for their mileage, by make. Models and years differ, and we have not tried these on a car ourselves.',
   standard:
-    'Every car with an OBD port gives its trouble codes. Most give their VIN, and many from 2019 on also give the engine’s mileage.',
+    'Nearly every car gives its trouble codes and VIN, and many from 2019 on the engine’s mileage. Some electric cars do not answer standard OBD, and cannot be scanned.',
   expect: '{{make}}: we expect a mileage from',
   expectNone:
     '{{make}}: we know no mileage request for most of its cars, beyond the standard ones.',

@@ -5,7 +5,7 @@ export const coverage: typeof english = {
   intro:
     'Markalara göre, kilometresini sormayı bildiğimiz modüller. Model ve yıla göre değişir; bunları kendimiz bir araçta denemedik.',
   standard:
-    'OBD soketi olan her araç arıza kodlarını verir. Çoğu şasi numarasını, 2019 ve sonrası pek çok araç motor kilometresini de verir.',
+    'Hemen her araç arıza kodlarını ve şasi numarasını, 2019 ve sonrası pek çoğu motor kilometresini de verir. Standart OBD’ye yanıt vermeyen bazı elektrikli araçlar taranamaz.',
   expect: '{{make}}: kilometre okumayı beklediğimiz modüller',
   expectNone:
     '{{make}}: çoğu modeli için standart sorgular dışında bir kilometre sorgusu bilmiyoruz.',

@@ -21,6 +21,9 @@ import { RawReplies } from './RawReplies';
 import { TroubleCodes } from './TroubleCodes';
 import { VerdictPanel } from './VerdictPanel';
 
+/** Why the result is thin, which a reader must see before anything else. */
+const CAUSES: ReportView['notices'][number]['kind'][] = ['cut_short', 'clone', 'why_insufficient'];
+
 interface Props {
   report: Report;
   view: ReportView;
@@ -32,9 +35,12 @@ function Details({ report, view, onEdit, onDeleted }: Props): ReactElement {
   const { t } = useLocale();
   const { id, assessment } = report;
   const [asksToDelete, setAsksToDelete] = useState(false);
-  // A question above already says these.
+  // The top of the report already says the others, in a notice or a question.
   const notices = view.notices.filter(
-    ({ kind }) => kind !== 'type_dashboard' && !(kind === 'typed_differs' && assessment.question),
+    ({ kind }) =>
+      !CAUSES.includes(kind) &&
+      kind !== 'type_dashboard' &&
+      !(kind === 'typed_differs' && assessment.question),
   );
   return (
     <>
@@ -103,6 +109,11 @@ export function ReportBody(props: Props): ReactElement {
     <>
       <Stack>
         <VerdictPanel view={view} />
+        {view.notices
+          .filter(({ kind }) => CAUSES.includes(kind))
+          .map(({ kind, text }) => (
+            <Notice key={kind} body={text} />
+          ))}
         <Questions report={report} view={view} onEdit={onEdit} />
       </Stack>
       <MileageBars table={view.mileage} tone={view.badge.tone} />
