@@ -81,7 +81,7 @@ export async function pickDemo(description) {
 
 export async function scan() {
   await tap('Start scan');
-  await sees('Mileage by module');
+  await sees(/This is a preliminary screening, not/);
 }
 
 /** Taps, and gives the file that reaches the share sheet. */

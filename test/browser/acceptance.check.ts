@@ -38,14 +38,14 @@ check('3: Bluetooth permission', { car: 'golf' }, async (app) => {
 
 check('4: consistent vehicle', {}, async (app) => {
   await app.scanDemo('consistent');
-  const text = await app.screenText();
+  const text = await app.reportText();
   assert.match(text, /100\s+out of 100\s+Consistent\s+No difference found in the modules read/);
   assert.doesNotMatch(text, /Findings/);
 });
 
 check('5: cluster lower', {}, async (app) => {
   await app.scanDemo('cluster-lower');
-  const text = await app.screenText();
+  const text = await app.reportText();
   assert.match(
     text,
     /\s0\s+out of 100\s+Significant difference\s+The dashboard shows 60,000\skm less than the engine unit/,
@@ -59,11 +59,11 @@ check('5: cluster lower', {}, async (app) => {
 
 check('6: too few readings', {}, async (app) => {
   await app.scanDemo('cluster-only');
-  assert.match(await app.screenText(), /–\s+out of 100\s+Insufficient data/);
+  assert.match(await app.reportText(), /–\s+out of 100\s+Insufficient data/);
   assert.equal(await app.page.getByText('not read', { exact: true }).count(), 4);
 });
 
-check('7: link drop', { car: 'golf' }, async (app) => {
+check('7: link drop', { car: 'golf', speed: 2 }, async (app) => {
   await app.pair();
   await app.tap('app.scan.start');
   await app.page
@@ -74,12 +74,12 @@ check('7: link drop', { car: 'golf' }, async (app) => {
   await app.button('app.common.discard').waitFor();
   await app.tap('app.scan.savePartial');
   await app.sees('Mileage by module');
-  assert.match(await app.screenText(), /Partial scan/);
+  assert.match(await app.reportText(), /Partial scan/);
 });
 
 check('8: trouble codes', {}, async (app) => {
   await app.scanDemo('trouble-code');
-  assert.deepEqual((await app.screenText()).match(/^[PCBU]\d\w{3}$/gm), ['P0133']);
+  assert.deepEqual((await app.reportText()).match(/^[PCBU]\d\w{3}$/gm), ['P0133']);
 });
 
 check('9: PDF export', {}, async (app) => {

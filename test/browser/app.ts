@@ -40,6 +40,8 @@ export async function openApp({
     colorScheme: dark ? 'dark' : 'light',
     serviceWorkers: offline ? 'allow' : 'block',
     hasTouch: true,
+    // So that no toast is caught half faded.
+    reducedMotion: 'reduce',
   });
   context.setDefaultTimeout(20_000);
   const errors = [];
@@ -74,7 +76,11 @@ export async function openApp({
     sees: (text) => app.text(text).first().waitFor(),
     tab: (name) => app.page.getByRole('tab', { name: t(`app.tabs.${name}`) }).click(),
     choose: (name) => app.page.getByRole('radio', { name, exact: true }).click(),
-    screenText: () => app.page.getByRole('main').last().innerText(),
+    /** The disclaimer is the last of a report to be drawn. */
+    async reportText() {
+      await app.sees(t('report.disclaimer'));
+      return app.page.getByRole('main').last().innerText();
+    },
 
     async accept() {
       await app.page.getByRole('checkbox').click();
@@ -108,7 +114,7 @@ export async function openApp({
       for (const [name, text] of Object.entries<string>(fields))
         await app.field(`app.form.${name}`).fill(text);
       await app.tap('app.scan.start');
-      await app.sees(t('report.section.mileage'));
+      await app.sees(t('report.disclaimer'));
     },
     async scanDemo(name, fields = {}) {
       await app.pickDemo(name);

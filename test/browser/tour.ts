@@ -78,7 +78,7 @@ export async function tour(app, visit) {
     .filter({ hasText: t('report.stepStatus.ok') })
     .waitFor();
   await visit('scanning');
-  await show('report-significant', t('report.section.mileage'));
+  await show('report-significant', t('report.disclaimer'));
   await app.tap('app.detail.raw');
   await show('report-raw', t('report.fact.protocol'));
   await app.tap('app.detail.edit');

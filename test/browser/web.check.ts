@@ -63,7 +63,7 @@ check(
     await app.page.goBack();
     await app.tap('app.scan.keepScanning');
     await app.sees('Mileage by module');
-    assert.doesNotMatch(await app.screenText(), /Demo/);
+    assert.doesNotMatch(await app.reportText(), /Demo/);
     const log = (await app.download('app.detail.shareLog')).bytes.toString();
     assert.equal(JSON.parse(log).format, 'odometer-checker-log');
     assert.doesNotMatch(log, /90002|3930|3232|3233/);
@@ -94,7 +94,7 @@ check('a tab closed in mid-scan offers what was read', { speed: 2 }, async (app)
   await app.reopen();
   await app.tap('app.scan.savePartial');
   await app.sees('The app was closed before the scan finished');
-  assert.match(await app.screenText(), /Dashboard\s+134,520\skm/);
+  assert.match(await app.reportText(), /Dashboard\s+134,520\skm/);
 });
 
 check('a tab closed in mid-restore leaves the database as it was', {}, async (app) => {
