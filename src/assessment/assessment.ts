@@ -139,3 +139,15 @@ export type Assessment = z.infer<typeof assessmentSchema>;
 export function dashboardOf(readings: Reading[]): Reading | null {
   return readings.find(({ stands }) => stands === 'dashboard') ?? null;
 }
+
+/** A record from the cluster's memory is a reading of its own, and not the module's. */
+export function readingOf({ readings }: Assessment, moduleId: string): Reading | undefined {
+  return readings.find((reading) => reading.moduleId === moduleId && reading.stands !== 'record');
+}
+
+export function weighedValueAt(
+  { values }: Assessment,
+  { moduleId, valueIndex }: Pick<Witness, 'moduleId' | 'valueIndex'>,
+): WeighedValue | undefined {
+  return values.find((value) => value.moduleId === moduleId && value.valueIndex === valueIndex);
+}

@@ -1,4 +1,4 @@
-import type { Finding, Reading } from '../assessment/assessment';
+import { readingOf, weighedValueAt, type Finding, type Reading } from '../assessment/assessment';
 import { describeCode } from '../report/codeDescriptions/describeCode';
 import type { Language } from '../i18n/locale';
 import { vinOf, type Report } from '../report/report';
@@ -42,9 +42,7 @@ function findingJson(finding: Finding): object {
 export function reportJson(report: Report, view: ReportView, language: Language): object {
   const { scan, assessment } = report;
   const moduleReadings = scan.modules.map(({ id, role, status, vin, values, codes }) => {
-    const reading = assessment.readings.find(
-      (each) => each.moduleId === id && each.stands !== 'record',
-    );
+    const reading = readingOf(assessment, id);
     return {
       module: mainRoleOf(role),
       status: reading ? 'ok' : status,
@@ -55,7 +53,7 @@ export function reportJson(report: Report, view: ReportView, language: Language)
       vin,
       codesRead: codes !== null,
       values: values.map(({ request, rawHex, evidence }, index) => {
-        const weighed = assessment.values.find((v) => v.moduleId === id && v.valueIndex === index);
+        const weighed = weighedValueAt(assessment, { moduleId: id, valueIndex: index });
         return {
           request,
           rawHex,

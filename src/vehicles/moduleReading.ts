@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { troubleCodeSchema } from '../obd/troubleCodes';
+import { isVin } from '../obd/vin';
 import { evidenceSchema, kindSchema, recordSchema, roleSchema } from './profileSchema';
 import { MAX_PLAUSIBLE_KM } from './units';
 
 export const kmSchema = z.int().min(1).max(MAX_PLAUSIBLE_KM);
-export const vinSchema = z.string().regex(/^[A-HJ-NPR-Z0-9]{17}$/);
+export const vinSchema = z.string().refine(isVin);
 const hex = z.string().regex(/^[0-9A-F]*$/);
 
 /** One answer to one mileage request. */

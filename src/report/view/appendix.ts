@@ -1,3 +1,4 @@
+import { weighedValueAt } from '../../assessment/assessment';
 import { splitBytes } from '../../obd/hex';
 import type { Report } from '../report';
 import type { Wording } from './wording';
@@ -55,7 +56,7 @@ export function appendixOf({ scan, device, assessment, isDemo }: Report, words: 
 
   const replies = scan.modules.flatMap(({ id, role, values }) =>
     values.map(({ request, rawHex, evidence, source }, index) => {
-      const weighed = assessment.values.find((v) => v.moduleId === id && v.valueIndex === index);
+      const weighed = weighedValueAt(assessment, { moduleId: id, valueIndex: index });
       const use = t(`report.use.${weighed?.use ?? 'no_value'}`);
       const distance = weighed?.km ? words.distance(weighed.km) : null;
       const isPlain = weighed?.use === 'scored';

@@ -1,6 +1,13 @@
-import { dashboardOf, type Reading, type WeighedValue } from '../../assessment/assessment';
+import {
+  dashboardOf,
+  readingOf,
+  weighedValueAt,
+  type Reading,
+  type WeighedValue,
+} from '../../assessment/assessment';
 import type { ModuleReading } from '../../vehicles/moduleReading';
 import type { Report } from '../report';
+import { adapterShortfall } from './notices';
 import type { Wording } from './wording';
 
 export interface MileageRow {
@@ -72,15 +79,13 @@ export function mileageTable({ scan, assessment }: Report, words: Wording): Mile
 
   const noteOf = (reading: Reading): string | null => {
     if (!reading.isAtReference) return reading.record === 'odometer' ? null : words.record(reading);
-    const own = values.find(
-      (v) => v.moduleId === reading.moduleId && v.valueIndex === reading.valueIndex,
-    );
+    const own = weighedValueAt(assessment, reading);
     return words.t('report.row.counterAgrees', { distance: words.distance(own?.km ?? reading.km) });
   };
+  const isTied = readings.filter(({ km }) => km === highestKm).length > 1;
+  const highest = readings.length > 1 && !isTied ? words.t('report.row.highest') : '';
   const scored = (reading: Reading): MileageRow => {
     const distance = words.distance(highestKm - reading.km);
-    const isTied = readings.filter(({ km }) => km === highestKm).length > 1;
-    const highest = readings.length > 1 && !isTied ? words.t('report.row.highest') : '';
     const isBelow = reading.km < highestKm;
     return {
       key: keyOf(reading),
@@ -97,11 +102,9 @@ export function mileageTable({ scan, assessment }: Report, words: Wording): Mile
     };
   };
 
-  const isClone = scan.family !== null && scan.sendsLongRequests === false;
+  const isClone = adapterShortfall(scan) === 'clone';
   const moduleRows = scan.modules.map((module): MileageRow => {
-    const reading = readings.find(
-      ({ moduleId, stands }) => moduleId === module.id && stands !== 'record',
-    );
+    const reading = readingOf(assessment, module.id);
     if (reading) return scored(reading);
     const own = values.filter(({ moduleId }) => moduleId === module.id);
     const isDashboard = module.role === 'cluster';

@@ -21,7 +21,7 @@ export interface Notice {
 }
 
 /** It matters only on a make whose modules we would have asked. */
-function adapterShortfall(scan: Report['scan']): 'clone' | 'lacksCommands' | null {
+export function adapterShortfall(scan: Report['scan']): 'clone' | 'lacksCommands' | null {
   if (scan.family === null) return null;
   if (scan.sendsLongRequests === false) return 'clone';
   return scan.modules.some(({ failure }) => failure === 'unreachable') ? 'lacksCommands' : null;
